@@ -1,0 +1,171 @@
+CREATE TABLE "audit_events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"tenant_id" uuid NOT NULL,
+	"user_id" text NOT NULL,
+	"type" text NOT NULL,
+	"model_id" text,
+	"finding_counts" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"action" text,
+	"channel" text DEFAULT 'app' NOT NULL,
+	"detail" text,
+	"counts_for_alerts" boolean DEFAULT false NOT NULL,
+	"at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "attachments" (
+	"message_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"file_id" uuid NOT NULL,
+	"stored_name" "bytea" NOT NULL,
+	"stored_text" "bytea" NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "attachments_message_id_position_pk" PRIMARY KEY("message_id","position")
+);
+--> statement-breakpoint
+CREATE TABLE "conversations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" text NOT NULL,
+	"masked_title" "bytea",
+	"restored_title" "bytea",
+	"title_expires_at" timestamp (3) with time zone,
+	"model_id" text,
+	"assistant_id" uuid,
+	"use_company_data" boolean DEFAULT false NOT NULL,
+	"counters" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"deleted_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "findings" (
+	"message_id" uuid NOT NULL,
+	"part" integer NOT NULL,
+	"start" integer NOT NULL,
+	"end" integer NOT NULL,
+	"type" text NOT NULL,
+	"categories" text[] NOT NULL,
+	"action" text NOT NULL,
+	"placeholder" text,
+	"user_override" boolean NOT NULL,
+	CONSTRAINT "findings_message_id_part_start_pk" PRIMARY KEY("message_id","part","start")
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"position" bigint NOT NULL,
+	"role" text NOT NULL,
+	"stored_text" "bytea" NOT NULL,
+	"status" text NOT NULL,
+	"scanned" boolean DEFAULT true NOT NULL,
+	"search_words" "bytea",
+	"model_used" text,
+	"source_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"notices" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"error" jsonb,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "submissions" (
+	"message_id" uuid PRIMARY KEY NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"request_id" text
+);
+--> statement-breakpoint
+CREATE TABLE "turns" (
+	"conversation_id" uuid PRIMARY KEY NOT NULL,
+	"reply_id" uuid NOT NULL,
+	"user_id" text NOT NULL,
+	"stop_requested" boolean DEFAULT false NOT NULL,
+	"lease_ends_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "turns_reply_id_unique" UNIQUE("reply_id")
+);
+--> statement-breakpoint
+CREATE TABLE "vault_entries" (
+	"message_id" uuid NOT NULL,
+	"placeholder" text NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"original_value_encrypted" "bytea" NOT NULL,
+	"search_words" "bytea" NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "vault_entries_message_id_placeholder_pk" PRIMARY KEY("message_id","placeholder")
+);
+--> statement-breakpoint
+CREATE TABLE "groups" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"tenant_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	CONSTRAINT "groups_name_unique" UNIQUE("name")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" text PRIMARY KEY NOT NULL,
+	"tenant_id" uuid NOT NULL,
+	"email" text NOT NULL,
+	"role" text NOT NULL,
+	"group_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"theme" text DEFAULT 'system' NOT NULL,
+	"recent_model_ids" text[] DEFAULT '{}' NOT NULL,
+	"disabled" boolean DEFAULT false NOT NULL,
+	"last_sign_in_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "models" (
+	"id" text PRIMARY KEY NOT NULL,
+	"tenant_id" uuid NOT NULL,
+	"provider" text NOT NULL,
+	"display_name" text NOT NULL,
+	"is_custom" boolean NOT NULL,
+	"protocol" text NOT NULL,
+	"base_url" text NOT NULL,
+	"upstream_model" text NOT NULL,
+	"api_key" "bytea",
+	"enabled" boolean DEFAULT true NOT NULL,
+	"allowed_group_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"strengths" text[] NOT NULL,
+	"context_tokens" integer NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "policies" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"tenant_id" uuid NOT NULL,
+	"category" text NOT NULL,
+	"action" text NOT NULL,
+	"custom_terms" "bytea",
+	"updated_by" text,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "policies_category_unique" UNIQUE("category")
+);
+--> statement-breakpoint
+CREATE TABLE "tenants" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"only" boolean DEFAULT true NOT NULL,
+	"name" text NOT NULL,
+	"domain" text NOT NULL,
+	"idp_connection" text NOT NULL,
+	"is_demo" boolean NOT NULL,
+	"key_check" "bytea" NOT NULL,
+	"policy_version" integer DEFAULT 1 NOT NULL,
+	"never_flag" "bytea",
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "tenants_only_unique" UNIQUE("only")
+);
+--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "findings" ADD CONSTRAINT "findings_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vault_entries" ADD CONSTRAINT "vault_entries_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "groups" ADD CONSTRAINT "groups_tenant_id_tenants_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_tenant_id_tenants_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "models" ADD CONSTRAINT "models_tenant_id_tenants_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "policies" ADD CONSTRAINT "policies_tenant_id_tenants_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "attachments_expires_at_index" ON "attachments" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "conversations_user_id_updated_at_index" ON "conversations" USING btree ("user_id","updated_at");--> statement-breakpoint
+CREATE INDEX "conversations_title_expires_at_index" ON "conversations" USING btree ("title_expires_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_conversation_id_position_index" ON "messages" USING btree ("conversation_id","position");--> statement-breakpoint
+CREATE INDEX "messages_unsettled" ON "messages" USING btree ("created_at") WHERE status in ('pending', 'streaming');--> statement-breakpoint
+CREATE UNIQUE INDEX "submissions_conversation_id_request_id_index" ON "submissions" USING btree ("conversation_id","request_id");--> statement-breakpoint
+CREATE INDEX "vault_entries_conversation_id_index" ON "vault_entries" USING btree ("conversation_id");--> statement-breakpoint
+CREATE INDEX "vault_entries_expires_at_index" ON "vault_entries" USING btree ("expires_at");

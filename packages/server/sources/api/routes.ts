@@ -1,0 +1,6 @@
+import type { Api } from '@/api/api';
+import { healthRoutes } from '@/api/healthRoutes';
+import { webAppRoutes } from '@/api/webAppRoutes';
+import type { Services } from '@/services';
+
+export const ROUTES: ((api: Api, services: Services) => unknown)[] = [healthRoutes, webAppRoutes];

@@ -1,0 +1,88 @@
+import { availableParallelism } from 'node:os';
+import { delimiter, join, resolve } from 'node:path';
+import { z } from 'zod';
+import { type Organisation, readOrganisation } from '@/organisation';
+import { INSTALL_ROOT } from '@/paths';
+import { SetupError } from '@/setupError';
+
+function wholeNumber(min: number, max: number): z.ZodType<number> {
+    const error = `must be a whole number from ${min} to ${max}`;
+    return z.coerce.number({ error }).int({ error }).min(min, { error }).max(max, { error });
+}
+
+const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http or https address' });
+
+const environmentSchema = z.object({
+    GATEWAY_ORGANISATION: z.string().optional(),
+    GATEWAY_HOST: z.string().default('127.0.0.1'),
+    GATEWAY_PORT: wholeNumber(0, 65_535).default(8787),
+    GATEWAY_DATA_DIR: z.string().default('.data'),
+    DATABASE_URL: z
+        .string()
+        .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+        .optional(),
+    GATEWAY_MASTER_KEY: z
+        .string()
+        .regex(/^[A-Za-z0-9+/]{43}=?$/, 'must be 32 bytes in base64; make one with: openssl rand -base64 32')
+        .optional(),
+    GATEWAY_PUSH_URL: webAddress.default('https://exp.host/--/api/v2/push/send'),
+    GATEWAY_LOCAL_ROOTS: z.string().default(''),
+    GATEWAY_WEB_DIR: z.string().default(join(INSTALL_ROOT, 'dist/web')),
+    GATEWAY_SCAN_WORKERS: wholeNumber(1, 64).default(Math.max(1, Math.min(4, Math.floor(availableParallelism() / 2)))),
+    GATEWAY_MAX_STREAMS: wholeNumber(1, 1_000_000).default(4_000),
+    GATEWAY_LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error'], 'must be debug, info, warn or error').default('info'),
+});
+
+export interface Settings {
+    /** Null runs the demo organisation. */
+    organisation: Organisation | null;
+    host: string;
+    port: number;
+    dataDir: string;
+    databaseUrl: string | undefined;
+    masterKey: string | undefined;
+    pushUrl: string;
+    localRoots: string[];
+    webDir: string;
+    scanWorkers: number;
+    maxStreams: number;
+    logLevel: string;
+}
+
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+    const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ''));
+    const parsed = environmentSchema.safeParse(given);
+    if (!parsed.success) {
+        throw new SetupError(parsed.error.issues.map(({ path, message }) => `${path.join('.')} ${message}`).join('; '));
+    }
+    const env = parsed.data;
+    const settings: Settings = {
+        organisation: env.GATEWAY_ORGANISATION ? readOrganisation(env.GATEWAY_ORGANISATION) : null,
+        host: env.GATEWAY_HOST,
+        port: env.GATEWAY_PORT,
+        dataDir: resolve(env.GATEWAY_DATA_DIR),
+        databaseUrl: env.DATABASE_URL,
+        masterKey: env.GATEWAY_MASTER_KEY,
+        pushUrl: env.GATEWAY_PUSH_URL,
+        localRoots: env.GATEWAY_LOCAL_ROOTS.split(delimiter)
+            .filter(Boolean)
+            .map((root) => resolve(root)),
+        webDir: resolve(env.GATEWAY_WEB_DIR),
+        scanWorkers: env.GATEWAY_SCAN_WORKERS,
+        maxStreams: env.GATEWAY_MAX_STREAMS,
+        logLevel: env.GATEWAY_LOG_LEVEL,
+    };
+    refuseUnsafeMix(settings);
+    return settings;
+}
+
+function refuseUnsafeMix({ organisation, host, databaseUrl, masterKey }: Settings): void {
+    if (organisation && !(databaseUrl && masterKey)) {
+        throw new SetupError('An organisation needs both DATABASE_URL and GATEWAY_MASTER_KEY; set them');
+    }
+    if (!organisation && !['127.0.0.1', '::1', 'localhost'].includes(host)) {
+        throw new SetupError(
+            'The demo lets anyone in, so it listens on loopback only; unset GATEWAY_HOST, or set GATEWAY_ORGANISATION',
+        );
+    }
+}

@@ -1,0 +1,2 @@
+/** Stops the start with one line that says what to change. */
+export class SetupError extends Error {}

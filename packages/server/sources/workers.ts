@@ -1,0 +1,8 @@
+import type { Services } from '@/services';
+
+/** Each starts one domain's jobs and loops, and registers its own cleanup with the lifecycle. */
+const STARTERS: ((services: Services) => unknown)[] = [];
+
+export async function startWorkers(services: Services): Promise<void> {
+    for (const start of STARTERS) await start(services);
+}

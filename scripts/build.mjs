@@ -1,0 +1,6 @@
+// Builds the server and the web app; `node scripts/build.mjs server` builds only the first.
+import { buildServer } from './lib/buildServer.mjs';
+import { buildWeb } from './lib/buildWeb.mjs';
+
+await buildServer();
+if (process.argv[2] !== 'server') buildWeb();

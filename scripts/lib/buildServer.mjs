@@ -1,0 +1,40 @@
+import { mkdirSync, readdirSync, renameSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { ROOT } from './run.mjs';
+
+const SOURCES = join(ROOT, 'packages/server/sources');
+
+/** Our own packages go into the bundles; everything else is loaded from node_modules. */
+const keepLibrariesOutside = {
+    name: 'keep-libraries-outside',
+    setup(build) {
+        build.onResolve({ filter: /^[\w@]/ }, ({ path }) =>
+            /^@(gateway)?\//.test(path) ? undefined : { external: true },
+        );
+    },
+};
+
+/** Bundles the command and each `*Worker.ts` into dist/. It takes under a second, so it always runs. */
+export async function buildServer({ workersOnly = false } = {}) {
+    const { build } = await import('esbuild');
+    const workers = readdirSync(SOURCES, { recursive: true }).filter((path) => path.endsWith('Worker.ts'));
+    const { outputFiles } = await build({
+        entryPoints: [...workers, ...(workersOnly ? [] : ['cli.ts'])].map((path) => join(SOURCES, path)),
+        absWorkingDir: ROOT,
+        outdir: 'dist',
+        entryNames: '[name]',
+        bundle: true,
+        format: 'esm',
+        platform: 'node',
+        target: 'node20',
+        define: { BUNDLED: 'true' },
+        plugins: [keepLibrariesOutside],
+        write: false,
+    });
+    mkdirSync(join(ROOT, 'dist'), { recursive: true });
+    // Renamed into place, since a running gateway may be starting a worker from it.
+    for (const { path, contents } of outputFiles) {
+        writeFileSync(`${path}.${process.pid}`, contents, { mode: 0o755 });
+        renameSync(`${path}.${process.pid}`, path);
+    }
+}

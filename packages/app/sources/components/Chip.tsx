@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { layout, radius } from '@/theme/theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface ChipProps extends TouchableProps {
+    label: string;
+    icon?: IconName;
+    /** `plain` is unfilled, for the composer; `filter` is a pill that fills when selected. */
+    variant?: 'plain' | 'filter';
+    /** Giving this makes the chip a switch (`plain`) or a radio (`filter`), unless `role` says otherwise. */
+    selected?: boolean;
+}
+
+export function Chip({ label, icon, variant = 'plain', selected, style, ...props }: ChipProps): ReactElement {
+    const isFilter = variant === 'filter';
+    const ink = selected ? (isFilter ? 'onPrimary' : 'link') : isFilter ? 'text' : 'muted';
+    return (
+        <Touchable
+            aria-label={label}
+            role={selected === undefined ? 'button' : isFilter ? 'radio' : 'switch'}
+            aria-checked={selected}
+            {...props}
+            feedback="fade"
+            style={[styles.target, props.disabled && styles.disabled, style]}
+        >
+            <View style={[styles.chip, isFilter && styles.filter, selected && (isFilter ? styles.chosen : styles.on)]}>
+                {icon && <Icon name={icon} size={15} color={ink} />}
+                <Text variant="label" color={ink} numberOfLines={1} style={styles.label}>
+                    {label}
+                </Text>
+            </View>
+        </Touchable>
+    );
+}
+
+const styles = StyleSheet.create((theme) => ({
+    target: {
+        minHeight: layout.touchTarget,
+        minWidth: layout.touchTarget,
+        maxWidth: '100%',
+        borderRadius: radius.panel,
+        justifyContent: 'center',
+    },
+    chip: {
+        minHeight: 32,
+        paddingHorizontal: 8,
+        borderRadius: radius.pill,
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: 6,
+    },
+    filter: { paddingHorizontal: 14, backgroundColor: theme.colors.selected },
+    chosen: { backgroundColor: theme.colors.primary },
+    on: { backgroundColor: theme.colors.infoBox },
+    disabled: { opacity: 0.4 },
+    label: { flexShrink: 1 },
+}));

@@ -1,0 +1,1 @@
+export const gatewayOrigin: string = window.location.origin;

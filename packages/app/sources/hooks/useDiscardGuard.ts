@@ -1,0 +1,27 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { dialogs } from '@/dialogs/dialogs';
+import { strings } from '@/strings';
+
+/** Asks before a screen with unsaved changes is left. Call the returned function before leaving after a save. */
+export function useDiscardGuard(hasChanges: boolean): () => void {
+    const navigation = useNavigation();
+    const isReleased = useRef(false);
+
+    usePreventRemove(hasChanges, async ({ data }) => {
+        const mayLeave =
+            isReleased.current ||
+            (await dialogs.confirm({
+                title: strings.common.discardTitle,
+                message: strings.common.discardMessage,
+                confirmLabel: strings.common.discard,
+                cancelLabel: strings.common.keepEditing,
+                destructive: true,
+            }));
+        if (mayLeave) navigation.dispatch(data.action);
+    });
+
+    return () => {
+        isReleased.current = true;
+    };
+}

@@ -1,0 +1,16 @@
+import { getStateFromPath, type LinkingOptions, type ParamListBase } from '@react-navigation/native';
+import { ancestorsOf, ROUTE_NAMES, ROUTES, type RouteName } from './routes';
+
+const screens = Object.fromEntries(ROUTE_NAMES.map((name) => [name, ROUTES[name].path]));
+
+export const linking: LinkingOptions<ParamListBase> = {
+    prefixes: [],
+    config: { path: 'app', screens: { Main: { screens } } },
+
+    // Puts a page's ancestors under it, so that Back works after a reload. An unknown address opens a new chat.
+    getStateFromPath(path, options) {
+        const route = getStateFromPath(path, options)?.routes[0]?.state?.routes.at(-1) ?? { name: 'Chat' };
+        const routes = [...ancestorsOf(route.name as RouteName).map((name) => ({ name })), route];
+        return { routes: [{ name: 'Main', state: { index: routes.length - 1, routes } }] };
+    },
+};

@@ -1,0 +1,38 @@
+import {
+    CommonActions,
+    createNavigationContainerRef,
+    DrawerActions,
+    type ParamListBase,
+    StackActions,
+} from '@react-navigation/native';
+import { Platform } from 'react-native';
+import { ancestorsOf, type RouteName, type RouteParams } from './routes';
+
+export const navigationRef = createNavigationContainerRef<ParamListBase>();
+
+/**
+ * Goes to a route from anywhere, as the drawer does. A browser gains a history entry, so that Back returns to the
+ * page before. A phone's stack starts afresh, so that Back leads up to the chat and then out of the app.
+ */
+export function openSection<Name extends RouteName>(name: Name, params?: RouteParams[Name]): void {
+    if (!navigationRef.isReady()) return;
+    navigationRef.dispatch(DrawerActions.closeDrawer());
+    const current = navigationRef.getCurrentRoute();
+    if (current?.name === name && JSON.stringify(current.params ?? {}) === JSON.stringify(params ?? {})) return;
+    if (Platform.OS === 'web') {
+        navigationRef.dispatch(StackActions.push(name, params));
+        return;
+    }
+    const bottom = navigationRef.getRootState()?.routes[0]?.state?.routes[0];
+    const chat = bottom?.name === 'Chat' ? { key: bottom.key, name: 'Chat', params: bottom.params } : { name: 'Chat' };
+    const between = ancestorsOf(name)
+        .filter((step) => step !== 'Chat')
+        .map((step) => ({ name: step }));
+    const routes = [...(name === 'Chat' ? [] : [chat]), ...between, { name, params }];
+    navigationRef.dispatch(CommonActions.reset({ index: routes.length - 1, routes }));
+}
+
+/** Opens a conversation or, without an id, a new chat. */
+export function openChat(params?: RouteParams['Chat']): void {
+    openSection('Chat', params);
+}

@@ -1,0 +1,1 @@
+export const ConnectionsScreen = (): null => null;

@@ -1,0 +1,10 @@
+import { admin } from './admin';
+import { assistants } from './assistants';
+import { chat } from './chat';
+import { common } from './common';
+import { insights } from './insights';
+import { settings } from './settings';
+import { shell } from './shell';
+import { signIn } from './signIn';
+
+export const strings = { admin, assistants, chat, common, insights, settings, shell, signIn };

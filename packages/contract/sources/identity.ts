@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { labelSchema, timeSchema, uuidSchema } from './common';
+import { labelSchema, pageQuerySchema, timeSchema, userIdSchema, uuidSchema } from './common';
 
 export const ROLES = ['member', 'admin', 'viewer'] as const;
 export const roleSchema = z.enum(ROLES);
@@ -68,6 +68,11 @@ export const userSchema = z.object({
     lastSignInAt: timeSchema,
 });
 export type User = z.infer<typeof userSchema>;
+/** `q` keeps those whose email contains it. */
+export const userQuerySchema = pageQuerySchema.extend({
+    cursor: userIdSchema.optional(),
+    q: labelSchema(200).optional(),
+});
 export const userUpdateSchema = z.object({ disabled: z.boolean() });
 
 /** `GET` and `POST /api-keys`, `DELETE /api-keys/{id}` */

@@ -23,7 +23,15 @@ const modelFields = {
     provider: labelSchema(60),
     displayName: labelSchema(100),
     protocol: protocolSchema,
-    baseUrl: z.url({ protocol: /^https?$/, error: 'Must be an http or https address' }).max(2_000),
+    baseUrl: z
+        .url({ protocol: /^https?$/, error: 'Must be an http or https address' })
+        .max(2_000)
+        .regex(/^[^\s\p{Cc}]*$/u, 'Must not contain spaces')
+        // The address is shown to admins and stored in the clear, so it may hold no secret.
+        .regex(
+            /^(?!\w+:[/\\]*[^/]*@)[^?#]*(\?api-version=[\w.-]+)?$/,
+            'Must hold no password or query, except api-version',
+        ),
     upstreamModel: labelSchema(200),
     apiKey: z
         .string()

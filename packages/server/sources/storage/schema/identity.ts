@@ -1,6 +1,6 @@
 import { ROLES, THEMES } from '@gateway/contract';
-import { boolean, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { moment, randomId, uuidList } from './columns';
+import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bytes, moment, randomId, sealed, uuidList } from './columns';
 import { tenants } from './tenant';
 
 export const groups = pgTable('groups', {
@@ -24,3 +24,28 @@ export const users = pgTable('users', {
     disabled: boolean('disabled').notNull().default(false),
     lastSignInAt: moment('last_sign_in_at').notNull().defaultNow(),
 });
+
+const owner = () =>
+    text('user_id')
+        .notNull()
+        .references(() => users.id);
+
+/** A token is valid only while its row exists. The row alone opens nothing, since a token is also signed. */
+export const sessions = pgTable(
+    'sessions',
+    { id: uuid('id').primaryKey(), userId: owner(), expiresAt: moment('expires_at').notNull() },
+    (table) => [index().on(table.userId)],
+);
+
+export const apiKeys = pgTable(
+    'api_keys',
+    {
+        id: randomId(),
+        userId: owner(),
+        name: sealed('name').notNull(),
+        hash: bytes('hash').notNull().unique(),
+        hint: text('hint').notNull(),
+        createdAt: moment('created_at').notNull().defaultNow(),
+    },
+    (table) => [index().on(table.userId)],
+);

@@ -19,7 +19,14 @@ describe('restored values', () => {
     const awkward = '*a* | `b`\n```\n# [c](https://example.com) <b> &amp;';
 
     it('stay text in prose, tables and code', () => {
-        const blocks = parse('**', value(awkward), '**\n\n| A |\n|-|\n| ', value(awkward), ' |\n\n```\nx', value(awkward));
+        const blocks = parse(
+            '**',
+            value(awkward),
+            '**\n\n| A |\n|-|\n| ',
+            value(awkward),
+            ' |\n\n```\nx',
+            value(awkward),
+        );
         expect(blocks).toMatchObject([
             { children: [{ kind: 'strong', children: [restored(awkward)] }] },
             { rows: [[[restored(awkward)]]] },
@@ -64,7 +71,16 @@ describe('untrusted Markdown', () => {
 
     it('finds citations outside code, and decodes entities', () => {
         expect(parse('R&amp;D [1][2, 3] `a[1]`')).toMatchObject([
-            { children: [text('R&D '), { index: 1 }, { index: 2 }, { index: 3 }, text(' '), { children: [text('a[1]')] }] },
+            {
+                children: [
+                    text('R&D '),
+                    { index: 1 },
+                    { index: 2 },
+                    { index: 3 },
+                    text(' '),
+                    { children: [text('a[1]')] },
+                ],
+            },
         ]);
     });
 });
@@ -84,7 +100,9 @@ describe('while streaming', () => {
     });
 
     it('shows an open fence as code', () => {
-        expect(streaming('```ts\nconst a = 1;\n``')).toMatchObject([{ kind: 'code', language: 'ts', text: 'const a = 1;' }]);
+        expect(streaming('```ts\nconst a = 1;\n``')).toMatchObject([
+            { kind: 'code', language: 'ts', text: 'const a = 1;' },
+        ]);
     });
 
     it('keeps finished blocks, items and rows as the same objects', () => {
@@ -104,23 +122,48 @@ describe('while streaming', () => {
 
     it('ends as if it had been parsed at once, however it is cut', () => {
         const fragment = fc.constantFrom(
-            ...['word ', '\n', '\n\n', '\r\n', '\n- item', '\n1. step', '\n  - inner', '\n- [x] done', '\n## Head\n'].map(plain),
-            ...['\n```js\n', '\n```\n', '\n| a | b |\n|---|--:|\n', '| 1 | 2 |\n', '\n> quote', '\n---\n', '**', '    '].map(plain),
+            ...[
+                'word ',
+                '\n',
+                '\n\n',
+                '\r\n',
+                '\n- item',
+                '\n1. step',
+                '\n  - inner',
+                '\n- [x] done',
+                '\n## Head\n',
+            ].map(plain),
+            ...[
+                '\n```js\n',
+                '\n```\n',
+                '\n| a | b |\n|---|--:|\n',
+                '| 1 | 2 |\n',
+                '\n> quote',
+                '\n---\n',
+                '**',
+                '    ',
+            ].map(plain),
             value('Jane | *Roe*\n1 High St'),
         );
         fc.assert(
-            fc.property(fc.array(fragment, { maxLength: 30, size: 'max' }), fc.integer({ min: 1, max: 9 }), (parts, size) => {
-                const chunks = parts.flatMap((part) =>
-                    part.restored.length > 0 ? [part] : (part.text.match(new RegExp(`.{1,${size}}`, 'gs')) ?? []).map(plain),
-                );
-                let reply = plain('');
-                let document = EMPTY_DOCUMENT;
-                for (const chunk of chunks) {
-                    reply = appendRestored(reply, chunk);
-                    document = growDocument(document, reply, true);
-                }
-                expect(growDocument(document, reply, false).blocks).toEqual(parse(reply));
-            }),
+            fc.property(
+                fc.array(fragment, { maxLength: 30, size: 'max' }),
+                fc.integer({ min: 1, max: 9 }),
+                (parts, size) => {
+                    const chunks = parts.flatMap((part) =>
+                        part.restored.length > 0
+                            ? [part]
+                            : (part.text.match(new RegExp(`.{1,${size}}`, 'gs')) ?? []).map(plain),
+                    );
+                    let reply = plain('');
+                    let document = EMPTY_DOCUMENT;
+                    for (const chunk of chunks) {
+                        reply = appendRestored(reply, chunk);
+                        document = growDocument(document, reply, true);
+                    }
+                    expect(growDocument(document, reply, false).blocks).toEqual(parse(reply));
+                },
+            ),
             { seed: 7, numRuns: 400 },
         );
     });

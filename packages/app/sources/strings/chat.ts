@@ -1,1 +1,176 @@
-export const chat = {};
+import { type Action, type Category, type FindingType, LIMITS, type Stage } from '@gateway/contract';
+
+const counted = (count: number, noun: string): string =>
+    `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
+
+export const chat = {
+    welcome: {
+        title: 'How can I help?',
+        hint: "Write as you would to a colleague. Your organisation's policy is applied before any model sees a word.",
+        assistantHint: 'This assistant follows the same policy as every other chat.',
+        examples: [
+            'Email Jane Roe about the audit',
+            'Show me a code sample and a table',
+            'My patient was diagnosed with type 2 diabetes',
+        ],
+    },
+    missing: { title: 'This chat no longer exists', hint: 'It may have been deleted on another device.' },
+
+    composer: {
+        label: 'Message',
+        placeholder: 'Type a message…',
+        send: 'Send',
+        stop: 'Stop',
+        attach: 'Attach files',
+        companyData: 'Use company data',
+        noConnections: 'Company search needs an admin-connected source',
+        tooLong: `A message can be at most ${counted(LIMITS.promptChars, 'character')}. Attach longer text as a file.`,
+        notSent: (reason: string): string => `Not sent. ${reason}`,
+    },
+    status: { ready: 'Policy on', waiting: 'Waiting for you', offline: 'Offline', stopping: 'Stopping' },
+    stages: { scanning: 'Scanning', retrieving: 'Retrieving', generating: 'Generating' } satisfies Record<
+        Stage,
+        string
+    >,
+    attachments: {
+        uploading: (fraction: number): string => `Uploading ${Math.round(fraction * 100)}%`,
+        reading: 'Reading…',
+        ready: 'Ready',
+        remove: (name: string): string => `Remove ${name}`,
+        tooMany: `A message can have at most ${LIMITS.filesPerMessage} files`,
+        removeFailed: 'Remove it to send your message.',
+    },
+
+    list: { label: 'Messages', earlier: 'Earlier messages', newest: 'Jump to the newest message' },
+    prompt: {
+        label: 'You',
+        showAll: 'Show all',
+        showLess: 'Show less',
+        blocked: (category: Category): string => `Blocked by policy: ${category}`,
+        blockedUnknown: 'Blocked by policy',
+        pending: 'Not sent yet: this needs your decision.',
+        review: 'Review',
+        handled: {
+            mask: (count: number): string => `${count} masked`,
+            redact: (count: number): string => `${count} redacted`,
+            warn: (count: number): string => `${count} confirmed`,
+            allow: (count: number): string => `${count} allowed`,
+        },
+    },
+    reply: {
+        label: 'Reply',
+        copy: 'Copy reply',
+        stopped: 'Stopped',
+        failed: 'Reply failed',
+        dropped: 'The connection was lost.',
+        failure: (reason: string): string => `Reply failed. ${reason}`,
+    },
+    markdown: {
+        copyCode: 'Copy code',
+        plainCode: 'text',
+        code: 'Code',
+        table: 'Table',
+        done: 'Done',
+        toDo: 'Not done',
+        image: (description: string): string => (description ? `Image: ${description}` : 'Image'),
+        openTitle: 'Open this link?',
+        open: 'Open',
+        holdsRestored: 'This address contains a value that was hidden from the model.',
+        cannotOpen: 'Nothing on this device can open that link',
+    },
+
+    categories: {
+        PII: 'Personal data',
+        PHI: 'Health data',
+        PCI: 'Payment card data',
+        SECRET: 'Secrets',
+        IP: 'Intellectual property',
+    } satisfies Record<Category, string>,
+    types: {
+        PERSON: 'Name',
+        EMAIL: 'Email address',
+        PHONE: 'Phone number',
+        ADDRESS: 'Street address',
+        BIRTH_DATE: 'Date of birth',
+        GOV_ID: 'Government ID',
+        IBAN: 'IBAN',
+        BANK_ACCOUNT: 'Bank account',
+        IP_ADDRESS: 'IP address',
+        RECORD_ID: 'Record number',
+        INSURANCE_ID: 'Insurance number',
+        CONDITION: 'Condition',
+        DRUG: 'Medicine',
+        PROCEDURE: 'Procedure',
+        CARD: 'Card number',
+        CARD_CODE: 'Card security code',
+        CARD_EXPIRY: 'Card expiry date',
+        CREDENTIAL: 'Password or key',
+        CONFIDENTIAL: 'Confidential material',
+        TERM: 'Protected term',
+    } satisfies Record<FindingType, string>,
+    token: {
+        label: (token: string, category: Category): string => `${token}, ${category}. Show what it hides`,
+        expired: `No longer kept. Originals are deleted after ${LIMITS.vaultDays} days.`,
+        notKept: "The original wasn't kept.",
+        explanations: {
+            mask: 'The model gets only the placeholder. The original is put back in the replies that you see.',
+            redact: 'This was removed before sending, and is never restored.',
+            block: 'The message was blocked, so no model received any of it.',
+            warn: 'This is sent as written once you confirm it.',
+            allow: 'Your policy lets this through as written.',
+        } satisfies Record<Action, string>,
+    },
+    warning: {
+        title: 'Check before sending',
+        intro: (count: number): string =>
+            `Your organisation asks you to confirm ${counted(count, 'detail')}. If you send, the model sees ${count === 1 ? 'it' : 'them'} as written.`,
+        inFile: (name: string): string => `In ${name}`,
+        more: (count: number): string => `Show ${count.toLocaleString('en')} more`,
+        logged: 'Your choice is logged. Your text is not.',
+        send: 'Send anyway',
+        edit: 'Edit',
+    },
+    modelView: {
+        title: 'What the model saw',
+        prompt: 'Your message',
+        attachment: (name: string): string => `Attachment: ${name}`,
+        reply: 'Its reply, before restoring',
+        writtenBy: (model: string): string => `Written by ${model}`,
+        more: 'Show more',
+        sources: (count: number): string =>
+            `It also got ${counted(count, 'passage')} of company data, under the same policy.`,
+    },
+
+    models: {
+        title: 'Choose a model',
+        chip: (name: string): string => `Model: ${name}`,
+        auto: 'Auto',
+        autoHint: 'Picks the best model for each message',
+        recent: 'Recent selections',
+        custom: 'Custom',
+        choose: 'Choose',
+        none: 'No model is open to your groups yet. Ask an admin for access.',
+        fixedBy: (assistant: string): string =>
+            `${assistant} always answers with its own model. Your choice applies when you chat without it.`,
+    },
+    assistants: {
+        title: 'Choose an assistant',
+        chip: (name: string): string => `Assistant: ${name}`,
+        unset: 'Assistant',
+        none: 'None',
+        noneHint: 'Chat with the model alone',
+        shared: 'Shared',
+        create: 'Create an assistant',
+    },
+    sources: {
+        title: 'Sources',
+        untitled: 'Document',
+        card: (index: number, title: string): string => `Source ${index}: ${title}`,
+        citation: (index: number): string => `Open source ${index}`,
+        fromStart: 'Read from the start',
+        noAccess: "You don't have access to this document",
+        noAccessHint: 'Ask its owner or an admin if you need to read it.',
+        gone: 'This document is no longer available',
+        goneHint: 'It has changed or been removed since this answer was written.',
+    },
+};

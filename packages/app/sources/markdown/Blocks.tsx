@@ -1,0 +1,88 @@
+import { memo, type ReactElement } from 'react';
+import { Text, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Icon } from '@/components';
+import { strings } from '@/strings';
+import { fonts, typography } from '@/theme/theme';
+import { Code } from './Code';
+import type { Block, ItemBlock } from './document';
+import { renderInlines } from './renderInlines';
+import { Table } from './Table';
+
+/** Blocks are keyed by position, so one that grows keeps its views, and with them its scroll position. */
+export function Blocks({ blocks, isNested = false }: { blocks: Block[]; isNested?: boolean }): ReactElement {
+    return (
+        <View style={isNested ? styles.nested : styles.blocks}>
+            {blocks.map((block, position) => (
+                <BlockView key={position} block={block} isTight={!isNested && blocks[position - 1]?.kind === 'item'} />
+            ))}
+        </View>
+    );
+}
+
+const BlockView = memo(function BlockView({ block, isTight }: { block: Block; isTight: boolean }): ReactElement {
+    switch (block.kind) {
+        case 'paragraph':
+            return (
+                <Text selectable style={styles.paragraph}>
+                    {renderInlines(block.children)}
+                </Text>
+            );
+        case 'heading':
+            return (
+                <Text selectable role="heading" aria-level={2} style={styles.heading(block.level)}>
+                    {renderInlines(block.children)}
+                </Text>
+            );
+        case 'quote':
+            return (
+                <View style={styles.quote}>
+                    <Blocks blocks={block.children} isNested />
+                </View>
+            );
+        case 'rule':
+            return <View role="separator" style={styles.rule} />;
+        case 'item':
+            return (
+                <View style={[styles.item, isTight && styles.tight]}>
+                    <Marker item={block} />
+                    <Blocks blocks={block.children} isNested />
+                </View>
+            );
+        case 'code':
+            return <Code block={block} />;
+        case 'table':
+            return <Table block={block} />;
+    }
+});
+
+function Marker({ item: { ordinal, checked } }: { item: ItemBlock }): ReactElement {
+    if (checked === null) return <Text style={styles.marker}>{ordinal === null ? '•' : `${ordinal}.`}</Text>;
+    const { done, toDo } = strings.chat.markdown;
+    return (
+        <View accessible role="img" aria-label={checked ? done : toDo} style={styles.box}>
+            <Icon name={checked ? 'checkbox' : 'square-outline'} size={18} color="secondary" />
+        </View>
+    );
+}
+
+const HEADING_SIZES = [22, 19, 17];
+
+const styles = StyleSheet.create((theme) => ({
+    blocks: { gap: 12 },
+    nested: { gap: 6, flexShrink: 1, flexGrow: 1 },
+    paragraph: { ...typography.body, color: theme.colors.text },
+    heading: (level: number) => ({
+        fontFamily: fonts.semibold,
+        fontSize: HEADING_SIZES[level - 1] ?? 16,
+        lineHeight: level < 3 ? 28 : 24,
+        marginTop: 4,
+        color: theme.colors.text,
+    }),
+    quote: { paddingLeft: 12, borderLeftWidth: 3, borderLeftColor: theme.colors.disabled },
+    rule: { height: 1, marginVertical: 4, backgroundColor: theme.colors.divider },
+    item: { flexDirection: 'row', gap: 8 },
+    tight: { marginTop: -6 },
+    marker: { ...typography.body, minWidth: 18, flexShrink: 0, textAlign: 'right', color: theme.colors.secondary },
+    box: { paddingTop: 3 },
+}));

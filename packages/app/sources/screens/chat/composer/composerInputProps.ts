@@ -1,0 +1,15 @@
+export interface ComposerInputProps {
+    value: string;
+    editable: boolean;
+    onChange: (text: string) => void;
+    /** Enter, where there is a real keyboard. */
+    onSubmit: () => void;
+}
+
+export const INPUT_BOX = {
+    minHeight: 44,
+    maxHeight: 144,
+    paddingHorizontal: 14,
+    paddingTop: 14,
+    paddingBottom: 6,
+} as const;

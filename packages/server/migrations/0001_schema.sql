@@ -28,6 +28,7 @@ CREATE TABLE "conversations" (
 	"masked_title" "bytea",
 	"restored_title" "bytea",
 	"title_expires_at" timestamp (3) with time zone,
+	"is_titled" boolean DEFAULT false NOT NULL,
 	"model_id" text,
 	"assistant_id" uuid,
 	"use_company_data" boolean DEFAULT false NOT NULL,

@@ -22,6 +22,7 @@ const untranspiled = [
 module.exports = {
     testTimeout: 30_000,
     projects: ['ios', 'android'].map((platform) => ({
+        displayName: platform,
         preset: `jest-expo/${platform}`,
         testMatch: ['<rootDir>/sources/**/*.test.tsx'],
         moduleNameMapper: { '^@/(.*)$': '<rootDir>/sources/$1' },

@@ -13,6 +13,9 @@
             #root { display: flex; }
             * { scrollbar-width: thin; }
             :focus-visible { outline: 2px solid var(--colors-link); outline-offset: -2px; }
+            .rising { animation: rise 180ms ease-out; }
+            @keyframes rise { from { transform: translateY(24px); } }
+            @media (prefers-reduced-motion: reduce) { .rising { animation: none; } }
         </style>
     </head>
     <body>

@@ -1,5 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
+import { checkDevice } from '@/auth/checkDevice';
 import { refreshProfile } from '@/gateway/profile';
 import { queryClient } from '@/gateway/queryClient';
 import { useConnectivityStore, watchConnectivity } from '@/state/connectivityStore';
@@ -34,8 +35,10 @@ function keepInStep(): void {
     });
 }
 
-/** Everything that the first screen needs. None of it waits for the gateway, and no failure keeps the app shut. */
-export async function startApp(): Promise<void> {
+/** Loads what the first screen needs, without waiting for the gateway. A rooted device never opens the session. */
+export async function startApp(): Promise<'ready' | 'rooted'> {
     keepInStep();
-    await Promise.allSettled([loadFonts(), restoreTheme(), resumeSession()]);
+    const [verdict] = await Promise.all([checkDevice(), Promise.allSettled([loadFonts(), restoreTheme()])]);
+    if (verdict === 'ready') await resumeSession().catch(() => undefined);
+    return verdict;
 }

@@ -1,3 +1,4 @@
+export { Avatar } from './Avatar';
 export { Banner } from './Banner';
 export { Button } from './Button';
 export { Chip } from './Chip';
@@ -11,6 +12,7 @@ export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { Loaded } from './Loaded';
 export { LoadingState } from './LoadingState';
+export { Logo } from './Logo';
 export { Row } from './Row';
 export { Screen } from './Screen';
 export { Spinner } from './Spinner';

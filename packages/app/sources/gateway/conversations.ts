@@ -80,4 +80,5 @@ export async function deleteConversation(id: string): Promise<void> {
     await maskedCache.remove(messagesCacheName(id));
     const kept = (await readCachedConversations()).filter((conversation) => conversation.id !== id);
     await maskedCache.write(LIST_KEY, kept);
+    void queryClient.invalidateQueries({ queryKey: [LIST_KEY, 'list'] });
 }

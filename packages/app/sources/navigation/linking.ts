@@ -1,9 +1,9 @@
-import { getStateFromPath, type LinkingOptions, type ParamListBase } from '@react-navigation/native';
-import { ancestorsOf, ROUTE_NAMES, ROUTES, type RouteName } from './routes';
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { ancestorsOf, type DrawerParams, ROUTE_NAMES, ROUTES, type RouteName } from './routes';
 
 const screens = Object.fromEntries(ROUTE_NAMES.map((name) => [name, ROUTES[name].path]));
 
-export const linking: LinkingOptions<ParamListBase> = {
+export const linking: LinkingOptions<DrawerParams> = {
     prefixes: [],
     config: { path: 'app', screens: { Main: { screens } } },
 

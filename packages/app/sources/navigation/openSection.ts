@@ -1,14 +1,13 @@
-import {
-    CommonActions,
-    createNavigationContainerRef,
-    DrawerActions,
-    type ParamListBase,
-    StackActions,
-} from '@react-navigation/native';
+import { CommonActions, createNavigationContainerRef, DrawerActions, StackActions } from '@react-navigation/native';
 import { Platform } from 'react-native';
-import { ancestorsOf, type RouteName, type RouteParams } from './routes';
+import { ancestorsOf, type DrawerParams, type RouteName, type RouteParams } from './routes';
 
-export const navigationRef = createNavigationContainerRef<ParamListBase>();
+export const navigationRef = createNavigationContainerRef<DrawerParams>();
+
+/** The screens in the stack, the one in view last. */
+export function stackRoutes(): { key?: string; name: string; params?: { conversationId?: string } }[] {
+    return navigationRef.getRootState()?.routes[0]?.state?.routes ?? [];
+}
 
 /**
  * Goes to a route from anywhere, as the drawer does. A browser gains a history entry, so that Back returns to the
@@ -17,13 +16,13 @@ export const navigationRef = createNavigationContainerRef<ParamListBase>();
 export function openSection<Name extends RouteName>(name: Name, params?: RouteParams[Name]): void {
     if (!navigationRef.isReady()) return;
     navigationRef.dispatch(DrawerActions.closeDrawer());
-    const current = navigationRef.getCurrentRoute();
+    const current = stackRoutes().at(-1);
     if (current?.name === name && JSON.stringify(current.params ?? {}) === JSON.stringify(params ?? {})) return;
     if (Platform.OS === 'web') {
         navigationRef.dispatch(StackActions.push(name, params));
         return;
     }
-    const bottom = navigationRef.getRootState()?.routes[0]?.state?.routes[0];
+    const bottom = stackRoutes()[0];
     const chat = bottom?.name === 'Chat' ? { key: bottom.key, name: 'Chat', params: bottom.params } : { name: 'Chat' };
     const between = ancestorsOf(name)
         .filter((step) => step !== 'Chat')
@@ -35,4 +34,12 @@ export function openSection<Name extends RouteName>(name: Name, params?: RoutePa
 /** Opens a conversation or, without an id, a new chat. */
 export function openChat(params?: RouteParams['Chat']): void {
     openSection('Chat', params);
+}
+
+/** Puts a new chat wherever a deleted conversation is open. */
+export function closeChat(conversationId: string): void {
+    const open = stackRoutes();
+    if (!open.some(({ params }) => params?.conversationId === conversationId)) return;
+    const routes = open.map((route) => (route.params?.conversationId === conversationId ? { name: 'Chat' } : route));
+    navigationRef.dispatch(CommonActions.reset({ index: routes.length - 1, routes }));
 }

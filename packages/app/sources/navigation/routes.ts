@@ -1,4 +1,5 @@
 import type { Role } from '@gateway/contract';
+import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type RouteParams = {
@@ -17,6 +18,7 @@ export type RouteParams = {
     Insights: undefined;
 };
 
+export type DrawerParams = { Main: NavigatorScreenParams<RouteParams> };
 export type RouteName = keyof RouteParams;
 export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RouteParams, Name>;
 export type AppNavigation = NativeStackNavigationProp<RouteParams>;

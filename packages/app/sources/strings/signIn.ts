@@ -1,1 +1,14 @@
-export const signIn = {};
+export const signIn = {
+    tagline: 'Ask leading AI models anything. Sensitive details are checked before a model sees them.',
+    domainLabel: 'Organisation domain',
+    domainPlaceholder: 'example.org',
+    domainHint: 'The part of your work email after the @',
+    domainRequired: "Enter your organisation's domain",
+    continue: 'Continue with SSO',
+    notSetUp: "Your organisation isn't set up",
+    demoNote: 'A sample organisation. You choose a role on the next page.',
+    expired: 'Your session has expired. Sign in again; anything you were typing is kept.',
+    rooted: "This device can't be used",
+    rootedHint:
+        "It appears to be rooted or jailbroken, so your organisation's data wouldn't be safe on it. Use another device, or ask your IT team.",
+};

@@ -1,0 +1,19 @@
+import '@/configure';
+
+// Each of these stands in for native code, which Jest can't run.
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('react-native-device-info', () => require('react-native-device-info/jest/react-native-device-info-mock'));
+jest.mock('@react-native-async-storage/async-storage', () =>
+    require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@gorhom/bottom-sheet', () => require('./bottomSheet'));
+jest.mock('expo-secure-store', () => require('./keychain'));
+jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn() }));
+jest.mock('expo/fetch', () => ({ fetch: (...args: unknown[]) => require('./standInGateway').standIn.fetch(...args) }));
+
+// Loaded late, so that a test file's own mocks are in place first.
+beforeEach(() => require('./renderScreen').resetApp());
+afterAll(() => require('./renderScreen').resetApp());

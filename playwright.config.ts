@@ -1,0 +1,21 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './e2e/support/findChromium';
+
+export default defineConfig({
+    testDir: 'e2e',
+    testMatch: '*.spec.ts',
+    outputDir: process.env.TEST_RESULTS_DIR ?? 'test-results',
+    // Each worker runs a gateway and a browser of its own.
+    workers: '50%',
+    forbidOnly: Boolean(process.env.CI),
+    timeout: 60_000,
+    expect: { timeout: 15_000 },
+    reporter: 'list',
+    use: {
+        viewport: { width: 390, height: 844 },
+        locale: 'en-GB',
+        actionTimeout: 15_000,
+        screenshot: 'only-on-failure',
+        launchOptions: { executablePath: findChromium() },
+    },
+});

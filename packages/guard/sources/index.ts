@@ -1,1 +1,14 @@
 export type { Detection } from './detection';
+export { jsonView, plainView, type TextView } from './json/textView';
+export { foldForMatch } from './normalise/fold';
+export { literalPlaceholders, PlaceholderBook } from './placeholders/placeholderBook';
+export { placeholderNote } from './placeholders/placeholderNote';
+export * from './policy/markedText';
+export { markText, remarkText } from './policy/markText';
+export * from './policy/outgoingText';
+export { Policy, type PolicyRules, strictest } from './policy/policy';
+export { JsonRestorer } from './restore/jsonRestorer';
+export { Restorable, type RestoredText, Restorer } from './restore/restorer';
+export { type TypedAddress, typedAddresses } from './restore/typedAddresses';
+export { KnownValues } from './terms/knownValues';
+export { TermMatcher } from './terms/termMatcher';

@@ -1,7 +1,40 @@
-CREATE TABLE "audit_events" (
+CREATE TABLE "alert_rules" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"category" text NOT NULL,
+	"threshold" integer NOT NULL,
+	"window_minutes" integer NOT NULL,
+	"recipient_ids" text[] NOT NULL,
+	"counts_from" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "alerts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"rule_id" uuid NOT NULL,
+	"category" text NOT NULL,
+	"threshold" integer NOT NULL,
+	"window_minutes" integer NOT NULL,
+	"count" integer NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"silenced_until" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "devices" (
+	"token" text PRIMARY KEY NOT NULL,
+	"session_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "audit_backlog" (
+	"seq" bigint PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "audit_events" (
+	"seq" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "audit_events_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"written_by" "xid8" DEFAULT pg_current_xact_id() NOT NULL,
 	"tenant_id" uuid NOT NULL,
 	"user_id" text NOT NULL,
+	"group_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"type" text NOT NULL,
 	"model_id" text,
 	"finding_counts" jsonb DEFAULT '{}'::jsonb NOT NULL,
@@ -9,6 +42,8 @@ CREATE TABLE "audit_events" (
 	"channel" text DEFAULT 'app' NOT NULL,
 	"detail" text,
 	"counts_for_alerts" boolean DEFAULT false NOT NULL,
+	"used_company_data" boolean DEFAULT false NOT NULL,
+	"used_assistant" boolean DEFAULT false NOT NULL,
 	"at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
@@ -127,6 +162,49 @@ CREATE TABLE "users" (
 	"last_sign_in_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "insight_settings" (
+	"tenant_id" uuid PRIMARY KEY NOT NULL,
+	"minutes_per_prompt" double precision DEFAULT 3 NOT NULL,
+	"hourly_rate" double precision DEFAULT 50 NOT NULL,
+	"monthly_cost" double precision DEFAULT 0 NOT NULL,
+	"currency" text DEFAULT 'USD' NOT NULL,
+	"time_zone" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "usage_by_person" (
+	"user_id" text NOT NULL,
+	"day" date NOT NULL,
+	"cohort" text NOT NULL,
+	"group_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"prompts" integer NOT NULL,
+	"with_company_data" integer NOT NULL,
+	"with_assistant" integer NOT NULL,
+	"warnings" integer NOT NULL,
+	"overrides" integer NOT NULL,
+	CONSTRAINT "usage_by_person_user_id_day_pk" PRIMARY KEY("user_id","day")
+);
+--> statement-breakpoint
+CREATE TABLE "usage_daily" (
+	"day" date NOT NULL,
+	"cohort" text NOT NULL,
+	"group_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"active_users" integer NOT NULL,
+	"prompts" integer NOT NULL,
+	"with_company_data" integer NOT NULL,
+	"with_assistant" integer NOT NULL,
+	"warnings" integer NOT NULL,
+	"overrides" integer NOT NULL,
+	CONSTRAINT "usage_daily_day_cohort_pk" PRIMARY KEY("day","cohort")
+);
+--> statement-breakpoint
+CREATE TABLE "usage_latest" (
+	"user_id" text NOT NULL,
+	"cohort" text NOT NULL,
+	"group_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"day" date NOT NULL,
+	CONSTRAINT "usage_latest_user_id_cohort_pk" PRIMARY KEY("user_id","cohort")
+);
+--> statement-breakpoint
 CREATE TABLE "models" (
 	"id" text PRIMARY KEY NOT NULL,
 	"tenant_id" uuid NOT NULL,
@@ -169,6 +247,7 @@ CREATE TABLE "tenants" (
 	CONSTRAINT "tenants_only_unique" UNIQUE("only")
 );
 --> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "findings" ADD CONSTRAINT "findings_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -178,8 +257,19 @@ ALTER TABLE "api_keys" ADD CONSTRAINT "api_keys_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "groups" ADD CONSTRAINT "groups_tenant_id_tenants_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_tenant_id_tenants_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "insight_settings" ADD CONSTRAINT "insight_settings_tenant_id_tenants_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "models" ADD CONSTRAINT "models_tenant_id_tenants_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "policies" ADD CONSTRAINT "policies_tenant_id_tenants_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "alerts_at_id_index" ON "alerts" USING btree ("at","id");--> statement-breakpoint
+CREATE INDEX "devices_session_id_index" ON "devices" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "audit_events_at_seq_index" ON "audit_events" USING btree ("at","seq");--> statement-breakpoint
+CREATE INDEX "audit_events_user_id_at_seq_index" ON "audit_events" USING btree ("user_id","at","seq");--> statement-breakpoint
+CREATE INDEX "audit_events_written_by_index" ON "audit_events" USING btree ("written_by");--> statement-breakpoint
+CREATE INDEX "audit_events_pii_index" ON "audit_events" USING btree ("at","seq") WHERE (finding_counts ->> 'PII')::int > 0;--> statement-breakpoint
+CREATE INDEX "audit_events_phi_index" ON "audit_events" USING btree ("at","seq") WHERE (finding_counts ->> 'PHI')::int > 0;--> statement-breakpoint
+CREATE INDEX "audit_events_pci_index" ON "audit_events" USING btree ("at","seq") WHERE (finding_counts ->> 'PCI')::int > 0;--> statement-breakpoint
+CREATE INDEX "audit_events_secret_index" ON "audit_events" USING btree ("at","seq") WHERE (finding_counts ->> 'SECRET')::int > 0;--> statement-breakpoint
+CREATE INDEX "audit_events_ip_index" ON "audit_events" USING btree ("at","seq") WHERE (finding_counts ->> 'IP')::int > 0;--> statement-breakpoint
 CREATE INDEX "attachments_expires_at_index" ON "attachments" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "conversations_user_id_updated_at_index" ON "conversations" USING btree ("user_id","updated_at");--> statement-breakpoint
 CREATE INDEX "conversations_title_expires_at_index" ON "conversations" USING btree ("title_expires_at");--> statement-breakpoint

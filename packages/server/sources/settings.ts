@@ -57,7 +57,7 @@ export function readSettings(environment: Record<string, string | undefined>): S
     }
     const env = parsed.data;
     const settings: Settings = {
-        organisation: env.GATEWAY_ORGANISATION ? readOrganisation(env.GATEWAY_ORGANISATION) : null,
+        organisation: env.GATEWAY_ORGANISATION ? readOrganisation(env.GATEWAY_ORGANISATION, environment) : null,
         host: env.GATEWAY_HOST,
         port: env.GATEWAY_PORT,
         dataDir: resolve(env.GATEWAY_DATA_DIR),

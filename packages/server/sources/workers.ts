@@ -1,7 +1,10 @@
+import { startTurnUpkeep } from '@/app/chat/runningTurns';
+import { organisationApply } from '@/app/identity/organisationApply';
+import { startVaultPurge } from '@/app/vault/vaultPurge';
 import type { Services } from '@/services';
 
 /** Each starts one domain's jobs and loops, and registers its own cleanup with the lifecycle. */
-const STARTERS: ((services: Services) => unknown)[] = [];
+const STARTERS: ((services: Services) => unknown)[] = [organisationApply, startVaultPurge, startTurnUpkeep];
 
 export async function startWorkers(services: Services): Promise<void> {
     for (const start of STARTERS) await start(services);

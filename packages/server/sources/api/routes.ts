@@ -1,12 +1,22 @@
 import type { Api } from '@/api/api';
+import { auditRoutes } from '@/api/auditRoutes';
+import { authRoutes } from '@/api/authRoutes';
+import { chatRoutes } from '@/api/chatRoutes';
+import { conversationRoutes } from '@/api/conversationRoutes';
 import { healthRoutes } from '@/api/healthRoutes';
 import { modelRoutes } from '@/api/modelRoutes';
+import { policyRoutes } from '@/api/policyRoutes';
 import { userRoutes } from '@/api/userRoutes';
 import { webAppRoutes } from '@/api/webAppRoutes';
 import type { Services } from '@/services';
 
 export const ROUTES: ((api: Api, services: Services) => unknown)[] = [
+    policyRoutes,
+    conversationRoutes,
+    chatRoutes,
     healthRoutes,
+    authRoutes,
+    auditRoutes,
     userRoutes,
     modelRoutes,
     webAppRoutes,

@@ -1,9 +1,10 @@
 import type { AuthExchange } from '@gateway/contract';
+import Constants from 'expo-constants';
 import { openAuthSessionAsync } from 'expo-web-browser';
 
 export type SignInProof = Omit<AuthExchange, 'callbackUrl'>;
 
-export const redirectUri = 'com.example.aigateway:/callback';
+export const redirectUri = `${Constants.expoConfig?.scheme}:/callback`;
 
 /** Shows the identity provider's page in the system browser. Resolves with null if the user closes it. */
 export async function runHostedSignIn(url: string, proof: SignInProof): Promise<AuthExchange | null> {

@@ -16,6 +16,13 @@ import { standIn } from './standInGateway';
 
 const Stack = createNativeStackNavigator();
 
+// The timers that empty the cache would keep Jest running after the last test.
+const { queries, mutations } = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+    queries: { ...queries, gcTime: Infinity },
+    mutations: { ...mutations, gcTime: Infinity },
+});
+
 export function sessionOf(changes: Partial<Profile> = {}): SignedIn {
     const user: Profile = {
         id: 'user-1',

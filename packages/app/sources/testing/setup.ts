@@ -1,8 +1,12 @@
 import '@/configure';
+import '@testing-library/react-native';
 
 // Each of these stands in for native code, which Jest can't run.
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
-jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+jest.mock('react-native-reanimated', () => ({
+    ...require('react-native-reanimated/mock'),
+    useReducedMotion: () => true,
+}));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('react-native-device-info', () => require('react-native-device-info/jest/react-native-device-info-mock'));
@@ -11,6 +15,12 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('@gorhom/bottom-sheet', () => require('./bottomSheet'));
 jest.mock('expo-secure-store', () => require('./keychain'));
+jest.mock('expo-constants', () => ({
+    __esModule: true,
+    ...jest.requireActual('expo-constants'),
+    default: { expoConfig: require('../../app.config').default },
+}));
+jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }));
 jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn() }));
 jest.mock('expo/fetch', () => ({ fetch: (...args: unknown[]) => require('./standInGateway').standIn.fetch(...args) }));
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { pageQuerySchema, timeSchema, userIdSchema, uuidSchema } from './common';
+import { pageQuerySchema, pageSchema, timeSchema, userIdSchema, uuidSchema } from './common';
 import { actionSchema, categorySchema, findingCountsSchema } from './policy';
 
 export const INTERACTION_TYPES = ['prompt', 'retry', 'warned', 'override', 'edited', 'blocked', 'model_error'] as const;
@@ -15,6 +15,7 @@ export const CHANGE_TYPES = [
     'user_change',
     'alert_rule_change',
     'settings_change',
+    'audit_export',
 ] as const;
 export type ChangeType = (typeof CHANGE_TYPES)[number];
 
@@ -38,5 +39,27 @@ export type AuditEvent = z.infer<typeof auditEventSchema>;
 
 export const auditFilterSchema = z.object({ category: categorySchema.optional(), userId: userIdSchema.optional() });
 export type AuditFilter = z.infer<typeof auditFilterSchema>;
-export const auditQuerySchema = pageQuerySchema.extend(auditFilterSchema.shape);
+export const auditQuerySchema = pageQuerySchema.extend({
+    ...auditFilterSchema.shape,
+    cursor: z
+        .string()
+        .regex(/^\d{1,15}$/, 'Must be the nextCursor of an earlier page')
+        .optional(),
+});
 export type AuditQuery = z.infer<typeof auditQuerySchema>;
+
+/** `liveCursor` is where `GET /audit/live` takes over from this page. */
+export const auditPageSchema = pageSchema(auditEventSchema).extend({ liveCursor: z.string() });
+export type AuditPage = z.infer<typeof auditPageSchema>;
+
+/** `GET /audit/live`: what was committed after `since`. If that is too much, `isComplete` is false: page afresh. */
+export const auditLiveQuerySchema = auditFilterSchema.extend({
+    since: z.string().regex(/^\d+:\d+:[\d,]*$/, 'Must be the liveCursor of an earlier reply'),
+});
+export type AuditLiveQuery = z.infer<typeof auditLiveQuerySchema>;
+export const auditLiveSchema = z.object({
+    items: z.array(auditEventSchema),
+    liveCursor: z.string(),
+    isComplete: z.boolean(),
+});
+export type AuditLive = z.infer<typeof auditLiveSchema>;

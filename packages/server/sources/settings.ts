@@ -26,6 +26,7 @@ const environmentSchema = z.object({
         .regex(/^[A-Za-z0-9+/]{43}=?$/, 'must be 32 bytes in base64; make one with: openssl rand -base64 32')
         .optional(),
     GATEWAY_PUSH_URL: webAddress.default('https://exp.host/--/api/v2/push/send'),
+    GATEWAY_PUSH_ACCESS_TOKEN: z.string().optional(),
     GATEWAY_LOCAL_ROOTS: z.string().default(''),
     GATEWAY_WEB_DIR: z.string().default(join(INSTALL_ROOT, 'dist/web')),
     GATEWAY_SCAN_WORKERS: wholeNumber(1, 64).default(Math.max(1, Math.min(4, Math.floor(availableParallelism() / 2)))),
@@ -42,6 +43,7 @@ export interface Settings {
     databaseUrl: string | undefined;
     masterKey: string | undefined;
     pushUrl: string;
+    pushAccessToken: string | undefined;
     localRoots: string[];
     webDir: string;
     scanWorkers: number;
@@ -64,6 +66,7 @@ export function readSettings(environment: Record<string, string | undefined>): S
         databaseUrl: env.DATABASE_URL,
         masterKey: env.GATEWAY_MASTER_KEY,
         pushUrl: env.GATEWAY_PUSH_URL,
+        pushAccessToken: env.GATEWAY_PUSH_ACCESS_TOKEN,
         localRoots: env.GATEWAY_LOCAL_ROOTS.split(delimiter)
             .filter(Boolean)
             .map((root) => resolve(root)),

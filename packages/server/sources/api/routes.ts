@@ -1,5 +1,8 @@
+import { completionRoutes } from '@/api/completionRoutes';
 import type { Api } from '@/api/api';
+import { alertRoutes } from '@/api/alertRoutes';
 import { auditRoutes } from '@/api/auditRoutes';
+import { insightRoutes } from '@/api/insightRoutes';
 import { authRoutes } from '@/api/authRoutes';
 import { chatRoutes } from '@/api/chatRoutes';
 import { conversationRoutes } from '@/api/conversationRoutes';
@@ -10,13 +13,15 @@ import { userRoutes } from '@/api/userRoutes';
 import { webAppRoutes } from '@/api/webAppRoutes';
 import type { Services } from '@/services';
 
-export const ROUTES: ((api: Api, services: Services) => unknown)[] = [
+export const ROUTES: ((api: Api, services: Services) => unknown)[] = [completionRoutes, 
     policyRoutes,
     conversationRoutes,
     chatRoutes,
     healthRoutes,
     authRoutes,
     auditRoutes,
+    alertRoutes,
+    insightRoutes,
     userRoutes,
     modelRoutes,
     webAppRoutes,

@@ -1,8 +1,8 @@
 import type { Action, ChangeType, FindingCounts, InteractionType } from '@gateway/contract';
-import type { SQL } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import type { Actor } from '@/app/identity/actor';
 import type { Services } from '@/services';
-import { auditEvents } from '@/storage/schema';
+import { auditBacklog, auditEvents } from '@/storage/schema';
 import { insertRows, writeTogether } from '@/storage/writeTogether';
 
 export interface AuditEntry {
@@ -20,16 +20,21 @@ export interface AuditEntry {
     usedAssistant?: boolean;
 }
 
-/** Commits the entries atomically with `writes` (see `writeTogether`). */
+/**
+ * Commits the entries atomically with `writes` (see `writeTogether`). It only adds rows, so that turns never wait
+ * for each other: alerts and usage count the entries afterwards, from the backlog.
+ */
 export async function auditCommit(
     services: Services,
     actor: Actor,
     entries: readonly AuditEntry[],
     writes: readonly (SQL | undefined)[] = [],
 ): Promise<void> {
+    const groupIds = actor.groupIds.toSorted();
     const rows = entries.map((entry) => ({
         tenantId: services.tenant.id,
         userId: actor.id,
+        groupIds,
         type: entry.type,
         modelId: entry.modelId ?? null,
         findingCounts: entry.findingCounts ?? {},
@@ -37,8 +42,13 @@ export async function auditCommit(
         channel: entry.channel ?? 'app',
         detail: entry.detail ?? null,
         countsForAlerts: entry.countsForAlerts ?? false,
+        usedCompanyData: entry.usedCompanyData ?? false,
+        usedAssistant: entry.usedAssistant ?? false,
     }));
-    await writeTogether(services.db, [...writes, insertRows(auditEvents, rows)]);
+    const events = insertRows(auditEvents, rows);
+    // `writeTogether` names its first step w0.
+    const audit = events ? [sql`${events} returning seq`, sql`insert into ${auditBacklog} select seq from w0`] : [];
+    await writeTogether(services.db, [...audit, ...writes]);
 }
 
 /** Runs an admin's change and its audit event in one transaction. `detail` says what changed, without any secret. */

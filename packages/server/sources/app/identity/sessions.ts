@@ -33,7 +33,9 @@ export async function sessionStart(services: Services, identity: Identity): Prom
             .onConflictDoUpdate({ target: users.id, set: rights, setWhere: not(users.disabled) })
             .returning({ id: users.id });
         if (!admitted) throw new GatewayError(403, 'user_disabled', 'Your account is disabled. Ask your admin.');
-        await tx.delete(sessions).where(and(eq(sessions.userId, userId), lt(sessions.expiresAt, sql`now()`)));
+        // An expired session stays while a phone's alerts hang on it.
+        const isSpent = and(lt(sessions.expiresAt, sql`now()`), sql`id not in (select session_id from devices)`);
+        await tx.delete(sessions).where(and(eq(sessions.userId, userId), isSpent));
         await tx.insert(sessions).values(session);
     });
 

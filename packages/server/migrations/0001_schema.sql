@@ -205,6 +205,74 @@ CREATE TABLE "usage_latest" (
 	CONSTRAINT "usage_latest_user_id_cohort_pk" PRIMARY KEY("user_id","cohort")
 );
 --> statement-breakpoint
+CREATE TABLE "assistants" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" text NOT NULL,
+	"name" "bytea" NOT NULL,
+	"instructions" "bytea" NOT NULL,
+	"model_id" text,
+	"file_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"connection_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"visibility" text NOT NULL,
+	"shared_group_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "connections" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"tenant_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"name" text NOT NULL,
+	"settings" "bytea" NOT NULL,
+	"allowed_group_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"status" text DEFAULT 'connecting' NOT NULL,
+	"error" text,
+	"doc_count" integer DEFAULT 0 NOT NULL,
+	"last_sync_at" timestamp (3) with time zone,
+	"sync_due_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"sync_cursor" "bytea",
+	"listed_at" timestamp (3) with time zone,
+	"lease_id" uuid,
+	"lease_ends_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "documents" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"connection_id" uuid,
+	"file_id" uuid,
+	"source_key" text,
+	"version" text,
+	"title" "bytea" NOT NULL,
+	"text" "bytea",
+	"acl_group_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"modified_at" timestamp (3) with time zone NOT NULL,
+	"passage_count" integer DEFAULT 0 NOT NULL,
+	"problem" text,
+	CONSTRAINT "documents_file_id_unique" UNIQUE("file_id")
+);
+--> statement-breakpoint
+CREATE TABLE "files" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" text NOT NULL,
+	"name" "bytea" NOT NULL,
+	"text" "bytea",
+	"size_bytes" integer NOT NULL,
+	"status" text NOT NULL,
+	"error" text,
+	"warning" text,
+	"lease_ends_at" timestamp (3) with time zone,
+	"failed_attempts" integer DEFAULT 0 NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "passages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"document_id" uuid NOT NULL,
+	"embedding" halfvec(384) NOT NULL,
+	"content" "bytea" NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "models" (
 	"id" text PRIMARY KEY NOT NULL,
 	"tenant_id" uuid NOT NULL,
@@ -258,6 +326,12 @@ ALTER TABLE "groups" ADD CONSTRAINT "groups_tenant_id_tenants_id_fk" FOREIGN KEY
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_tenant_id_tenants_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "insight_settings" ADD CONSTRAINT "insight_settings_tenant_id_tenants_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assistants" ADD CONSTRAINT "assistants_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "connections" ADD CONSTRAINT "connections_tenant_id_tenants_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_connection_id_connections_id_fk" FOREIGN KEY ("connection_id") REFERENCES "public"."connections"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "passages" ADD CONSTRAINT "passages_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "models" ADD CONSTRAINT "models_tenant_id_tenants_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "policies" ADD CONSTRAINT "policies_tenant_id_tenants_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "alerts_at_id_index" ON "alerts" USING btree ("at","id");--> statement-breakpoint
@@ -279,4 +353,14 @@ CREATE UNIQUE INDEX "submissions_conversation_id_request_id_index" ON "submissio
 CREATE INDEX "vault_entries_conversation_id_index" ON "vault_entries" USING btree ("conversation_id");--> statement-breakpoint
 CREATE INDEX "vault_entries_expires_at_index" ON "vault_entries" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "api_keys_user_id_index" ON "api_keys" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "assistants_owner_id_index" ON "assistants" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "assistants_file_ids_index" ON "assistants" USING gin ("file_ids");--> statement-breakpoint
+CREATE INDEX "assistants_shared_group_ids_index" ON "assistants" USING gin ("shared_group_ids");--> statement-breakpoint
+CREATE UNIQUE INDEX "documents_connection_id_source_key_index" ON "documents" USING btree ("connection_id","source_key");--> statement-breakpoint
+CREATE INDEX "documents_acl_group_ids_index" ON "documents" USING gin ("acl_group_ids") WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "documents_with_problems" ON "documents" USING btree ("connection_id") WHERE problem is not null;--> statement-breakpoint
+CREATE INDEX "files_expires_at_index" ON "files" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "files_indexing" ON "files" USING btree ("id") WHERE status = 'indexing';--> statement-breakpoint
+CREATE INDEX "passages_document_id_index" ON "passages" USING btree ("document_id");--> statement-breakpoint
+CREATE INDEX "passages_nearest" ON "passages" USING hnsw ("embedding" halfvec_ip_ops);

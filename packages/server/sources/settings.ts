@@ -1,4 +1,4 @@
-import { availableParallelism } from 'node:os';
+import { availableParallelism, homedir } from 'node:os';
 import { delimiter, join, resolve } from 'node:path';
 import { z } from 'zod';
 import { type Organisation, readOrganisation } from '@/organisation';
@@ -28,6 +28,13 @@ const environmentSchema = z.object({
     GATEWAY_PUSH_URL: webAddress.default('https://exp.host/--/api/v2/push/send'),
     GATEWAY_PUSH_ACCESS_TOKEN: z.string().optional(),
     GATEWAY_LOCAL_ROOTS: z.string().default(''),
+    GATEWAY_EMBEDDING_DIR: z.string().optional(),
+    XDG_CACHE_HOME: z.string().default(join(homedir(), '.cache')),
+    HF_ENDPOINT: webAddress.default('https://huggingface.co'),
+    GATEWAY_MICROSOFT_LOGIN_URL: webAddress.default('https://login.microsoftonline.com'),
+    GATEWAY_MICROSOFT_GRAPH_URL: webAddress.default('https://graph.microsoft.com'),
+    GATEWAY_GOOGLE_OAUTH_URL: webAddress.default('https://oauth2.googleapis.com'),
+    GATEWAY_GOOGLE_API_URL: webAddress.default('https://www.googleapis.com'),
     GATEWAY_WEB_DIR: z.string().default(join(INSTALL_ROOT, 'dist/web')),
     GATEWAY_SCAN_WORKERS: wholeNumber(1, 64).default(Math.max(1, Math.min(4, Math.floor(availableParallelism() / 2)))),
     GATEWAY_MAX_STREAMS: wholeNumber(1, 1_000_000).default(4_000),
@@ -45,6 +52,9 @@ export interface Settings {
     pushUrl: string;
     pushAccessToken: string | undefined;
     localRoots: string[];
+    /** The model is read from `givenDir` if there is one, and otherwise fetched into `cacheDir`. */
+    embedding: { givenDir: string | undefined; cacheDir: string; hubUrl: string };
+    connectorUrls: { microsoftLogin: string; microsoftGraph: string; googleOauth: string; googleApi: string };
     webDir: string;
     scanWorkers: number;
     maxStreams: number;
@@ -70,6 +80,17 @@ export function readSettings(environment: Record<string, string | undefined>): S
         localRoots: env.GATEWAY_LOCAL_ROOTS.split(delimiter)
             .filter(Boolean)
             .map((root) => resolve(root)),
+        embedding: {
+            givenDir: env.GATEWAY_EMBEDDING_DIR && resolve(env.GATEWAY_EMBEDDING_DIR),
+            cacheDir: resolve(env.XDG_CACHE_HOME, 'ai-gateway/all-MiniLM-L6-v2'),
+            hubUrl: env.HF_ENDPOINT.replace(/\/$/, ''),
+        },
+        connectorUrls: {
+            microsoftLogin: new URL(env.GATEWAY_MICROSOFT_LOGIN_URL).origin,
+            microsoftGraph: new URL(env.GATEWAY_MICROSOFT_GRAPH_URL).origin,
+            googleOauth: new URL(env.GATEWAY_GOOGLE_OAUTH_URL).origin,
+            googleApi: new URL(env.GATEWAY_GOOGLE_API_URL).origin,
+        },
         webDir: resolve(env.GATEWAY_WEB_DIR),
         scanWorkers: env.GATEWAY_SCAN_WORKERS,
         maxStreams: env.GATEWAY_MAX_STREAMS,

@@ -3,6 +3,7 @@ export * from './audit';
 export * from './conversations';
 export * from './identity';
 export * from './insights';
+export * from './knowledge';
 export * from './models';
 export * from './policies';
 export * from './tenant';

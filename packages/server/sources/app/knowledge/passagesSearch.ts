@@ -1,0 +1,90 @@
+import type { Notice } from '@gateway/contract';
+import type { Detection } from '@gateway/guard';
+import { and, eq, inArray } from 'drizzle-orm';
+import type { TurnAssistant } from '@/app/assistants/assistantForTurn';
+import { filesAwaitIndexed } from '@/app/files/filesIndex';
+import type { Actor } from '@/app/identity/actor';
+import { hitsRank } from '@/app/knowledge/hitsRank';
+import type { PassageContent } from '@/app/knowledge/passagesCut';
+import { passagesNearest } from '@/app/knowledge/passagesNearest';
+import { isInScope, isSearchableConnection, type SearchScope } from '@/app/knowledge/readRights';
+import { embedQuestion } from '@/embedding/embed';
+import { SearchUnavailable } from '@/embedding/searchUnavailable';
+import type { Services } from '@/services';
+import { connections, documents, passages } from '@/storage/schema';
+
+export interface FoundPassage {
+    id: string;
+    title: string;
+    text: string;
+    /** From the scan of the whole document, with offsets into `text`. */
+    detections: Detection[];
+}
+
+export interface SearchRequest {
+    question: string;
+    useCompanyData: boolean;
+    assistant: TurnAssistant | null;
+    signal: AbortSignal;
+}
+
+export interface SearchResult {
+    passages: FoundPassage[];
+    notice?: Notice;
+}
+
+const NO_CONNECTIONS: Notice = { code: 'no_connections', message: 'Company search needs an admin-connected source' };
+const NO_RESULTS: Notice = { code: 'no_results', message: 'Nothing relevant was found in the documents you may read' };
+const STILL_INDEXING: Notice = {
+    code: 'search_unavailable',
+    message: "Some of the assistant's files are still being indexed, and weren't searched",
+};
+
+/** The best passages for the question, among those that the actor may read. The policy hasn't been applied yet. */
+export async function passagesSearch(services: Services, actor: Actor, request: SearchRequest): Promise<SearchResult> {
+    const scope = await scopeOf(services, actor, request);
+    if (scope.connectionIds.length + scope.fileIds.length === 0) return { passages: [], notice: NO_CONNECTIONS };
+    try {
+        const vector = await embedQuestion(services, request.question, request.signal);
+        const areFilesIndexed = await filesAwaitIndexed(services, scope.fileIds, request.signal);
+        const found = await bestPassages(services, scope, vector);
+        if (!areFilesIndexed) return { passages: found, notice: STILL_INDEXING };
+        return found.length > 0 ? { passages: found } : { passages: [], notice: NO_RESULTS };
+    } catch (error) {
+        if (!(error instanceof SearchUnavailable)) throw error;
+        return { passages: [], notice: { code: 'search_unavailable', message: error.message } };
+    }
+}
+
+/** An assistant's files come with it, but its connections are searched with the asker's own rights. */
+async function scopeOf(
+    { db }: Services,
+    actor: Actor,
+    { useCompanyData, assistant }: SearchRequest,
+): Promise<SearchScope> {
+    const chosen = useCompanyData ? undefined : inArray(connections.id, assistant?.connectionIds ?? []);
+    const rows = await db
+        .select({ id: connections.id })
+        .from(connections)
+        .where(and(isSearchableConnection(actor), chosen));
+    return { groupIds: actor.groupIds, connectionIds: rows.map(({ id }) => id), fileIds: assistant?.fileIds ?? [] };
+}
+
+async function bestPassages(
+    { db, cipher }: Services,
+    scope: SearchScope,
+    vector: Float32Array,
+): Promise<FoundPassage[]> {
+    const relevanceOf = new Map((await passagesNearest(db, scope, vector)).map((hit) => [hit.id, hit.relevance]));
+    const { id: documentId, title, modifiedAt } = documents;
+    const rows = await db
+        .select({ id: passages.id, content: passages.content, documentId, title, modifiedAt })
+        .from(passages)
+        .innerJoin(documents, eq(documentId, passages.documentId))
+        .where(and(inArray(passages.id, [...relevanceOf.keys()]), isInScope(scope)));
+    const hits = rows.map((row) => ({ ...row, relevance: relevanceOf.get(row.id) ?? 0 }));
+    return hitsRank(hits, new Date()).map((hit) => {
+        const { text, detections } = cipher.open<PassageContent>(hit.content, `passages.content:${hit.id}`);
+        return { id: hit.id, title: cipher.open(hit.title, `documents.title:${hit.documentId}`), text, detections };
+    });
+}

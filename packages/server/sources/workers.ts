@@ -5,7 +5,12 @@ import { startVaultPurge } from '@/app/vault/vaultPurge';
 import type { Services } from '@/services';
 
 /** Each starts one domain's jobs and loops, and registers its own cleanup with the lifecycle. */
-const STARTERS: ((services: Services) => unknown)[] = [organisationApply, startVaultPurge, startTurnUpkeep, startBacklogCount];
+const STARTERS: ((services: Services) => unknown)[] = [
+    organisationApply,
+    startVaultPurge,
+    startTurnUpkeep,
+    startBacklogCount,
+];
 
 export async function startWorkers(services: Services): Promise<void> {
     for (const start of STARTERS) await start(services);

@@ -1,6 +1,7 @@
 import type { FastifyError } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import type { Logger } from 'pino';
+import { asGatewayError } from '@/asGatewayError';
 import { badInput, GatewayError } from '@/gatewayError';
 
 /** What a caller may be told about an error. The unexpected ones are logged and hidden. */
@@ -21,6 +22,5 @@ export function asRefusal(error: unknown, log: Logger): GatewayError {
             code?.startsWith('FST_') ? message : "The request can't be read",
         );
     }
-    log.error({ err: error }, 'a request failed');
-    return new GatewayError(500, 'internal', 'Something went wrong in the gateway. Try again.');
+    return asGatewayError(error, log);
 }

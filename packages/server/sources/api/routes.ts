@@ -1,19 +1,20 @@
-import { completionRoutes } from '@/api/completionRoutes';
-import type { Api } from '@/api/api';
 import { alertRoutes } from '@/api/alertRoutes';
+import type { Api } from '@/api/api';
 import { auditRoutes } from '@/api/auditRoutes';
-import { insightRoutes } from '@/api/insightRoutes';
 import { authRoutes } from '@/api/authRoutes';
 import { chatRoutes } from '@/api/chatRoutes';
+import { completionRoutes } from '@/api/completionRoutes';
 import { conversationRoutes } from '@/api/conversationRoutes';
 import { healthRoutes } from '@/api/healthRoutes';
+import { insightRoutes } from '@/api/insightRoutes';
 import { modelRoutes } from '@/api/modelRoutes';
 import { policyRoutes } from '@/api/policyRoutes';
 import { userRoutes } from '@/api/userRoutes';
 import { webAppRoutes } from '@/api/webAppRoutes';
 import type { Services } from '@/services';
 
-export const ROUTES: ((api: Api, services: Services) => unknown)[] = [completionRoutes, 
+export const ROUTES: ((api: Api, services: Services) => unknown)[] = [
+    completionRoutes,
     policyRoutes,
     conversationRoutes,
     chatRoutes,

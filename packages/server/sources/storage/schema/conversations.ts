@@ -26,6 +26,8 @@ export const conversations = pgTable(
         /** The title with its originals, which expires like them. */
         restoredTitle: sealed('restored_title'),
         titleExpiresAt: moment('title_expires_at'),
+        /** False until a prompt that wasn't blocked, or a rename, settles the title. */
+        isTitled: boolean('is_titled').notNull().default(false),
         modelId: text('model_id'),
         assistantId: uuid('assistant_id'),
         useCompanyData: boolean('use_company_data').notNull().default(false),

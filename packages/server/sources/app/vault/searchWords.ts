@@ -1,0 +1,29 @@
+import { hash } from 'node:crypto';
+import { foldForMatch } from '@gateway/guard';
+import { perInstance, type Services } from '@/services';
+
+const HASH_BYTES = 8;
+/** Scripts that are written without spaces count each character as a word. */
+const WORD =
+    /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}]|(?:(?![\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}])[\p{L}\p{M}\p{N}])+/gu;
+
+const searchKey = perInstance(({ cipher }) => cipher.deriveKey('search').toString('base64'));
+
+/** A keyed hash of each distinct word, sorted and packed. The same word hashes differently for each user. */
+export function searchWords(services: Services, userId: string, text: string): Buffer {
+    const prefix = `${searchKey(services)}${userId}\n`;
+    const words = [...new Set(foldForMatch(text).match(WORD))];
+    return Buffer.from(
+        words
+            .map((word) => hash('sha256', prefix + word).slice(0, HASH_BYTES * 2))
+            .sort()
+            .join(''),
+        'hex',
+    );
+}
+
+export function splitSearchWords(packed: Buffer): Buffer[] {
+    return Array.from({ length: packed.length / HASH_BYTES }, (_, at) =>
+        packed.subarray(at * HASH_BYTES, (at + 1) * HASH_BYTES),
+    );
+}

@@ -1,13 +1,11 @@
 import creditCardType from 'credit-card-type';
 import type { Detection } from '../detection';
 import type { Span } from '../normalise/view';
+import { isOtherNumber } from './otherNumber';
 import { before, finding, matchAt, type Rule, regex, spanOf, tailOf } from './rule';
 
 const CARD_WORD = regex('i')`
     card|\b(?:cc|ccn|pan|visa|amex|maestro|jcb|diners|credit|debit|carte|tarjeta|carta|cartão)\b|karte|kaart|カード|卡`;
-const OTHER_NUMBER = regex('i')`
-    (?:\b|_)(?:order|invoice|tracking|parcel|shipment|serial|imei|isbn|ean|gtin|sku|timestamp|ts|epoch|trace|span|seed|nonce)
-    (?:[ _-]?(?:id|no|number|code|ref))?(?: is)?[\s"':=#.]{0,5}$`;
 const GROUPINGS = /^(?:\d\d|4,4,4(?:,[1-7])?|4,4,4,4,[1-3]|4,6,[45]|4,4,5|6,13|8,8|(?:1,){12,18}1|(?:2,){7}2)$/;
 
 function passesLuhn(digits: string): boolean {
@@ -101,7 +99,7 @@ function isPartOfSomethingElse(left: string, right: string, groups: number): boo
     if (/\+$/.test(left) || /(?:\b|\d)[\da-f]{4}-$|\d[a-f]{1,8}$|\b0x$/i.test(left)) return true;
     if (/^[a-f]{1,8}\d|^-[\da-f]{12}/i.test(right)) return true;
     if (groups > 1) return /\b[A-Z]{2}\d\d(?: [A-Z\d]{4}){0,4} $/.test(left);
-    return /\d\.$/.test(left) || /^\.\d/.test(right) || (OTHER_NUMBER.test(left) && !CARD_WORD.test(left));
+    return /\d\.$/.test(left) || /^\.\d/.test(right) || (isOtherNumber(left, left.length) && !CARD_WORD.test(left));
 }
 
 export const cardCode: Rule = {

@@ -1,6 +1,34 @@
+import { address } from './address';
 import { card, cardCode } from './card';
+import { confidential } from './confidential';
+import { authorizationHeader, commandPassword, urlPassword } from './credentials/connection';
+import { namedSecret, passphrase } from './credentials/namedSecret';
+import { privateKey } from './credentials/privateKey';
+import { randomToken, tokenFormat } from './credentials/tokenFormat';
 import { email, spelledEmail } from './email';
+import { birthDate } from './fields/birthDate';
+import { COLUMN_FIELDS } from './fields/columnFields';
+import { columns } from './fields/columns';
+import { bankAccount, governmentId, insuranceNumber, plainAccount, postcode, recordNumber } from './fields/identifiers';
+import { labelled } from './fields/labelled';
+import { clinicalShorthand, dosedDrug, statedTerm } from './health/healthTerms';
 import { iban } from './iban';
+import { ipv4, ipv6 } from './ipAddress';
+import { nationalId, nhsNumber } from './nationalId';
+import { labelledName, titledName } from './personName';
+import { phone } from './phone';
 import type { Rule } from './rule';
 
-export const RULES: readonly Rule[] = [email, spelledEmail, card, cardCode, iban];
+const FIELDS = [birthDate, governmentId, bankAccount, plainAccount, recordNumber, insuranceNumber, postcode];
+
+/** These also read the text with its escapes left as they are, since a password may hold `%40` or `\n`. */
+export const LITERAL_RULES: readonly Rule[] = [urlPassword, commandPassword, namedSecret];
+
+export const RULES: readonly Rule[] = [
+    ...[email, spelledEmail, phone, address, titledName, labelledName, ipv4, ipv6],
+    ...[card, cardCode, iban, nationalId, nhsNumber],
+    ...[...FIELDS.map(labelled), columns([...FIELDS, ...COLUMN_FIELDS])],
+    ...[privateKey, tokenFormat, authorizationHeader, ...LITERAL_RULES, passphrase, randomToken],
+    ...[statedTerm, clinicalShorthand, dosedDrug],
+    confidential,
+];

@@ -1,0 +1,21 @@
+import { regex } from '../rule';
+import { type Field, labels } from './field';
+
+const MONTH = `(?:jan|jän|ene|gen|feb|fév|fev|mar|mär|maa|apr|avr|abr|may|mai|mag|mei|jun|jui|giu|jul|lug|aug|aoû|aou|ago|sep|set|oct|okt|ott|out|nov|dec|déc|dez|dic)[a-zéû]{0,7}\\.?`;
+const DAY = String.raw`[0-3]?\d(?:st|nd|rd|th|er|\.|º)?`;
+const YEAR = String.raw`(?:(?:19|20)\d\d|'?\d\d)`;
+
+export const birthDate: Field = {
+    type: 'BIRTH_DATE',
+    noun: 'a date of birth',
+    label: labels`
+        d\.?o\.?b, d/o/b, date of birth, birth date, birth day, bday, born, geb\., geboren, geburts datum, geburtstag,
+        date de naissance, née?\(e\), née?s? le, fecha de nacimiento, nacid[oa]s?, naci[oóí], data di nascita,
+        nat[oa] il, data de nascimento, nascid[oa], geboorte datum, data urodzenia`,
+    value: regex('iy')`
+        (?:(?:19|20)\d\d ?[./-] ?[01]?\d ?[./-] ?[0-3]?\d
+        |[0-3]?\d ?[./ -] ?[0-3]?\d ?[./ -] ?${YEAR}
+        |${DAY}[ /-]?(?:of |de )?${MONTH}(?:,?[ /-]?(?:de )?${YEAR})?
+        |${MONTH} ${DAY}(?:,? ${YEAR})?
+        |(?:19|20)\d\d[01]\d[0-3]\d|[0-3]\d[0-3]\d(?:19|20)?\d\d|[0-3]\d/[0-3]\d)(?!\d)`,
+};

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -11,4 +12,8 @@ export const TAGGER_DIR = join(INSTALL_ROOT, 'packages/guard/model');
 /** The bundle of a `*Worker.ts` file, to run as a child process. */
 export function workerEntry(name: `${string}Worker`): string {
     return join(INSTALL_ROOT, 'dist', `${name}.js`);
+}
+
+export function installedVersion(): string {
+    return JSON.parse(readFileSync(join(INSTALL_ROOT, 'package.json'), 'utf8')).version;
 }

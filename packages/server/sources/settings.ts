@@ -38,6 +38,8 @@ const environmentSchema = z.object({
     GATEWAY_WEB_DIR: z.string().default(join(INSTALL_ROOT, 'dist/web')),
     GATEWAY_SCAN_WORKERS: wholeNumber(1, 64).default(Math.max(1, Math.min(4, Math.floor(availableParallelism() / 2)))),
     GATEWAY_MAX_STREAMS: wholeNumber(1, 1_000_000).default(4_000),
+    GATEWAY_METRICS_PORT: wholeNumber(1, 65_535).optional(),
+    GATEWAY_METRICS_HOST: z.string().default('127.0.0.1'),
     GATEWAY_LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error'], 'must be debug, info, warn or error').default('info'),
 });
 
@@ -58,6 +60,7 @@ export interface Settings {
     webDir: string;
     scanWorkers: number;
     maxStreams: number;
+    metrics: { host: string; port: number } | undefined;
     logLevel: string;
 }
 
@@ -94,6 +97,9 @@ export function readSettings(environment: Record<string, string | undefined>): S
         webDir: resolve(env.GATEWAY_WEB_DIR),
         scanWorkers: env.GATEWAY_SCAN_WORKERS,
         maxStreams: env.GATEWAY_MAX_STREAMS,
+        metrics: env.GATEWAY_METRICS_PORT
+            ? { host: env.GATEWAY_METRICS_HOST, port: env.GATEWAY_METRICS_PORT }
+            : undefined,
         logLevel: env.GATEWAY_LOG_LEVEL,
     };
     refuseUnsafeMix(settings);

@@ -5,7 +5,7 @@ import { Lifecycle } from '@/lifecycle';
 import { startScanner } from '@/scanner/scannerPool';
 import type { Services } from '@/services';
 import type { Settings } from '@/settings';
-import { SetupError } from '@/setupError';
+import { cannotListen } from '@/setupError';
 import { Cipher } from '@/storage/cipher';
 import { claimDatabase } from '@/storage/claimDatabase';
 import { loadMasterKey } from '@/storage/masterKey';
@@ -28,13 +28,11 @@ export async function startGateway(settings: Settings, log: Logger): Promise<Gat
         await startWorkers(services);
         const api = await buildApi(services);
         if (services.tenant.isDemo) await (await import('@/demo/startDemo')).startDemo(api, services);
-        lifecycle.onStop(() => api.close());
-        const url = await api.listen({ host: settings.host, port: settings.port, backlog: 4_096 }).catch((error) => {
-            if (error.syscall !== 'listen' && error.syscall !== 'getaddrinfo') throw error;
-            throw new SetupError(
-                `Can't listen on ${settings.host}:${settings.port} (${error.code}); change GATEWAY_PORT or GATEWAY_HOST`,
-            );
-        });
+        if (settings.metrics) await (await import('@/api/serveMetrics')).serveMetrics(api, services, settings.metrics);
+        lifecycle.onStop(() => drain(api));
+        const url = await api
+            .listen({ host: settings.host, port: settings.port, backlog: 4_096 })
+            .catch(cannotListen(settings, 'GATEWAY_PORT or GATEWAY_HOST'));
         return { url, api, services, stop: () => lifecycle.stop() };
     } catch (error) {
         await lifecycle.stop();
@@ -42,7 +40,13 @@ export async function startGateway(settings: Settings, log: Logger): Promise<Gat
     }
 }
 
-async function startServices(settings: Settings, log: Logger, lifecycle: Lifecycle): Promise<Services> {
+/** Waits for open requests. A kept-alive connection would outlast them, so each is closed once it is idle. */
+async function drain(api: Api): Promise<void> {
+    const closingIdle = setInterval(() => api.server.closeIdleConnections(), 100);
+    await api.close().finally(() => clearInterval(closingIdle));
+}
+
+export async function startServices(settings: Settings, log: Logger, lifecycle: Lifecycle): Promise<Services> {
     // The scanner's processes load while the database opens.
     const scannerStart = startScanner({ workers: settings.scanWorkers, log });
     const scannerOrNothing = scannerStart.catch(() => undefined);

@@ -1,8 +1,10 @@
 import Fastify, { type FastifyReply, type FastifyRequest } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { addSecurityHeaders } from '@/api/addSecurityHeaders';
 import type { Api } from '@/api/api';
 import { asRefusal } from '@/api/asRefusal';
 import { enforceAccess } from '@/api/enforceAccess';
+import { openApiRoutes } from '@/api/openApiRoutes';
 import { ROUTES } from '@/api/routes';
 import { notFound } from '@/gatewayError';
 import type { Services } from '@/services';
@@ -24,12 +26,17 @@ export async function buildApi(services: Services): Promise<Api> {
         exposeHeadRoutes: false,
         routerOptions: { maxParamLength: 800 },
         frameworkErrors: refuse,
+        requestTimeout: 300_000,
+        // While it drains, routes answer in the usual way until their connection closes.
+        return503OnClosing: false,
     }).withTypeProvider<ZodTypeProvider>();
     api.setValidatorCompiler(validatorCompiler);
     api.setSerializerCompiler(serializerCompiler);
     api.setErrorHandler(refuse);
     api.setNotFoundHandler((request, reply) => refuse(notFound('Route'), request, reply));
+    await addSecurityHeaders(api);
     enforceAccess(api, services);
+    await openApiRoutes(api);
     for (const addRoutes of ROUTES) await addRoutes(api, services);
     return api;
 }

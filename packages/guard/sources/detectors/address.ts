@@ -4,7 +4,7 @@ import { before, finding, matchAt, type Rule, regex, spanOf } from './rule';
 const NAME = String.raw`\p{Lu}[\p{L}'.-]{0,24}`;
 const HOUSE = String.raw`\d{1,5}(?:[A-Za-z]|[-/]\d{1,4})?`;
 const STREET_TYPES = `Street|St|Road|Rd|Avenue|Ave|Boulevard|Blvd|Lane|Ln|Drive|Dr|Court|Ct|Place|Pl|Terrace|Crescent|Close|Way|Square|Sq|Gardens|Grove|Mews|Parkway|Pkwy|Highway|Hwy|Circle|Trail|Row|Walk|Parade|Plaza`;
-const ROMANCE_NAME = String.raw`(?:(?:de|del|della|dei|du|des|da|do|dos|la|las|los|le) |[dl]'){0,2}${NAME}`;
+const ROMANCE_NAME = `(?:(?:de|del|della|dei|du|des|da|do|dos|la|las|los|le) |[dl]'){0,2}${NAME}`;
 const UK_POSTCODE = String.raw`[A-PR-UWYZ][A-HK-Y]?\d[A-Z\d]? \d[ABD-HJLNP-UW-Z]{2}`;
 
 const ADDRESS = regex('gu')`
@@ -43,7 +43,7 @@ export const address: Rule = {
 };
 
 const UNIT = String.raw`(?:[Aa]pt|APT|[Aa]partment|[Ss]uite|SUITE|[Ss]te|[Ff]lat|FLAT|[Uu]nit|[Ff]loor|[Bb]ox|Bldg|Room)\.? #?[A-Z]?\d{1,5}[A-Za-z]?|#\d{1,5}[A-Z]?`;
-const PLACE = String.raw`${NAME}(?: (?:(?:upon|on|am|de|la|sur) )?${NAME}){0,2}`;
+const PLACE = `${NAME}(?: (?:(?:upon|on|am|de|la|sur) )?${NAME}){0,2}`;
 const GAP = String.raw`\.?(?:,? {1,4}|,?[ \r]{0,2}\n[ ,]{0,8}|,)`;
 const LEADING = regex('u')`(?<![\p{L}\d.,:/-])(?:(?:${UNIT}),?\s|\d{1,5}[A-Za-z]? ){1,2}$`;
 const TRAILING = regex('uy')`

@@ -40,8 +40,8 @@ const BARE_DETAIL = regex(
     'y',
 )`(?:[ \t\n,;|/"'(-]{1,5})(?:(${EXPIRY})|(\d{3,4})(?=[ \t,;|/"']{1,4}${EXPIRY}|[.)"']?[ \t]*(?:$|[\r\n,;|])))`;
 const LABELLED_DETAIL = regex('gi')`
-    (?:exp|valid|good thru|gültig|ablauf|caduc|venc|scad)[a-zé_. ]{0,16}[\s"':=]{0,5}
-    (${EXPIRY}|(?:0[1-9]|1[0-2])[. ]?(?:20)?\d\d\b|20\d\d-[01]\d\b|[a-z]{3,9}\.? (?:20)?\d\d\b|\d\d?\b(?![ /.-]\w))
+    (?:exp|valid|good thru|gültig|ablauf|caduc|venc|scad)[a-zé_. ]{0,16}?[\s"':=]{0,5}
+    (${EXPIRY}|(?:0[1-9]|1[0-2])[. ]?(?:20)?\d\d\b|20\d\d-[01]\d\b|\b(?:jan|feb|ma[ry]|apr|ju[nl]|aug|sep|oct|nov|dec)[a-z]{0,6}\.? (?:20)?\d\d\b|(?:20\d)?\d\d?\b(?![ /.-]\w))
     |\b(?:code|cid|csc|pin|back)\b[a-z ]{0,10}[\s"':=#]{0,5}(\d{3,4})\b`;
 
 /** The expiry and security code that stand beside a card number. */

@@ -70,7 +70,7 @@ function endOfBlock(text: string, marking: Span): number {
 /** Where material that is marked at its foot begins: after the request that introduces it, if there is one. */
 function startOfBlock(text: string): number {
     const opening = /^[^\n]{0,240}?(?::\s|\n)\s*/.exec(text.slice(0, LONGEST_REQUEST + 20))?.[0] ?? '';
-    return REQUEST.test(opening) ? opening.length : 0;
+    return REQUEST.test(opening) || /\b(?:this|following|below)\b.*:\s*$/i.test(opening) ? opening.length : 0;
 }
 
 export const confidential: Rule = {
@@ -84,8 +84,7 @@ export const confidential: Rule = {
         // Little after it makes it a footer, and so does coming back on every page.
         const standsAlone = /^[^\n]{0,60}\n/.test(following);
         const isFooter =
-            (following.length < 80 &&
-                !/:.*\w|\n.*\w+ \w+|[.—-] (?!do not|all rights|page)\w+ \w+ \w/is.test(following)) ||
+            (following.length < 80 && !/:.*\w|\n.*\w|[.—-] (?!do not|all rights|page)\w+ \w+ \w/is.test(following)) ||
             (standsAlone && marking.start > 400 && following.includes(match[0]));
         const lineStart =
             marking.start - (/[[(*#=-][ [(*#=-]{0,40}$/.exec(before(text, marking.start, 42))?.[0].length ?? 0);

@@ -2,11 +2,11 @@ import { address } from './address';
 import { card, cardCode } from './card';
 import { confidential } from './confidential';
 import { authorizationHeader, commandPassword, urlPassword } from './credentials/connection';
-import { namedSecret, passphrase } from './credentials/namedSecret';
+import { namedSecret, passphrase, passwordBeforeItsName } from './credentials/namedSecret';
 import { privateKey } from './credentials/privateKey';
 import { randomToken, tokenFormat } from './credentials/tokenFormat';
 import { email, spelledEmail } from './email';
-import { birthDate } from './fields/birthDate';
+import { birthDate, dateBeforeItsLabel } from './fields/birthDate';
 import { COLUMN_FIELDS } from './fields/columnFields';
 import { columns } from './fields/columns';
 import { bankAccount, governmentId, insuranceNumber, plainAccount, postcode, recordNumber } from './fields/identifiers';
@@ -27,8 +27,8 @@ export const LITERAL_RULES: readonly Rule[] = [urlPassword, commandPassword, nam
 export const RULES: readonly Rule[] = [
     ...[email, spelledEmail, phone, address, titledName, labelledName, ipv4, ipv6],
     ...[card, cardCode, iban, nationalId, nhsNumber],
-    ...[...FIELDS.map(labelled), columns([...FIELDS, ...COLUMN_FIELDS])],
-    ...[privateKey, tokenFormat, authorizationHeader, ...LITERAL_RULES, passphrase, randomToken],
+    ...[...FIELDS.map(labelled), dateBeforeItsLabel, columns([...FIELDS, ...COLUMN_FIELDS])],
+    ...[privateKey, tokenFormat, authorizationHeader, ...LITERAL_RULES, passphrase, passwordBeforeItsName, randomToken],
     ...[statedTerm, clinicalShorthand, dosedDrug],
     confidential,
 ];

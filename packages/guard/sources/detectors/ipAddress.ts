@@ -25,7 +25,7 @@ export const ipv4: Rule = {
 
 export const ipv6: Rule = {
     hint: /:[\da-f]{0,4}:/i,
-    pattern: /(?<![\w:])[\da-f]{3,4}(?::[\da-f]{0,4}){1,6}:(?:[\da-f]{1,4}|(?<=:.))(?!\w|:\w)/gi,
+    pattern: /(?<!\w|(?:\b[\da-f]{1,4}|:):)[\da-f]{3,4}(?::[\da-f]{0,4}){1,6}:(?:[\da-f]{1,4}|(?<=:.))(?!\w|:\w)/gi,
     read(match) {
         const isCode = !/\d/.test(match[0]) || /^\d+::\d?$/.test(match[0]);
         return isIPv6(match[0]) && !isCode ? [finding('IP_ADDRESS', spanOf(match), 'An IPv6 address')] : [];

@@ -12,7 +12,7 @@ const OFFICES =
 /** The word after a form of address is a name, however ordinary it looks: "Mr Page", "Frau Klein". */
 export const titledName: Rule = {
     pattern: regex('gu')`
-        (?<![\p{L}\d]|\p{Lu}\p{Ll}{1,20} (?=Dr))(?:Mr|Mrs|Ms|Mx|Dr|Prof|Herrn?|Mme|Mlle|Sra?|Srta|Dra)\.?[ ]
+        (?<![\p{L}\d]|\p{Lu}\p{Ll}{1,20} (?=Dr))(?:Mr|Mrs|Ms|Mx|Dr|Prof|(?<!(?:[Dd]ie|[Dd]er|[Ee]iner?|[Jj]ede|[a-z]{3}en?) )Frau|Herrn?|Mme|Mlle|Sra?|Srta|Dra)\.?[ ]
         ((?:\p{Lu}\. ?){0,3}(?:${PARTICLE} ){0,2}${WORD})`,
     read(match) {
         const name = match[1] as string;

@@ -10,7 +10,8 @@ const CUE_BEFORE = regex('i')`
     |(?:\b(?:desk|office|home|work|direct)"? ?:|(?:^|\n|\| )[TMPF] ?[:.])[\s"]{0,4}$`;
 const CUE_AFTER = regex('iy')`[ -]{0,3}\(?(?:fax|mobile|cell|phone|tel|office|home|work|direct)\b(?! ?[a-z])`;
 /** What the cue word may be about instead: "the API call took 1200000", "phone sales of 1 200 000". */
-const AMOUNT_BEFORE = /(?:[$€£¥]|\b(?:of|took|costs?|than|about|total|sold|returns?|returned|id))[ :]{0,2}$|\w\($/i;
+const AMOUNT_BEFORE =
+    /(?:[$€£¥%*^]|\b(?:of|took|were|costs?|than|about|total|sold|returns?|returned|id))[ :]{0,2}$|\w\($/i;
 
 const NORTH_AMERICAN =
     /^(?:(?:00)?1[ .-]?)?(?:\(\d{3}\)[ -]{0,2}\d{3}[ .-]?|[2-9]\d\d(?:[-/ ]\d{3}-|\.\d{3}\.| - \d{3} - ))\d{4}$/;
@@ -45,7 +46,7 @@ function reasonFor(number: string, hasCue: boolean): string | undefined {
 const CANDIDATE = /\(?(?:\+ ?)?\d{1,15}\)?(?:(?: ?[-/] ?|[ .]|(?<=\))|(?=\())\(?\d{1,12}\)?){0,7}/y;
 const EXTENSION = / ?(?:x|,? ?ext\.?|extension) ?\d{1,6}\b/iy;
 /** A time, an amount, or more of a longer code. */
-const RUNS_ON = /\w|[:,./-]\d|-[A-Z\d]{2,}\d| ?(?:%|€|USD|EUR|GBP|ms\b|bytes)/y;
+const RUNS_ON = /\w|[:,.-]\d|\/\d{1,4}(?! ?\d)|-[A-Z\d]{2,}\d| ?(?:%|€|USD|EUR|GBP|ms\b|bytes)/y;
 
 /** The candidate cut after each of its groups, longest first: a date or another number may follow a phone's. */
 function cutsOf(candidate: string): string[] {
@@ -54,19 +55,18 @@ function cutsOf(candidate: string): string[] {
 }
 
 export const phone: Rule = {
-    pattern: /(?:\(?\+ ?|\((?=\d{1,5}\))|(?<![\w+]|\d[.,:/-]|[A-Z]-))\d(?=(?:[ ()./-]{0,3}\d){6})/g,
+    pattern:
+        /(?:\(?\+ ?|\((?=\d{1,5}\))|(?<![\w+]|\d[.,:-]|[A-Z]-)|(?<=\b(?:[Tt]el|[Ff]ax|[Pp]hone)|\b(?:TEL|FAX|PH)-?))\d(?=(?:[ ()./-]{0,3}\d){6})/g,
     read({ index: start }, text) {
         const left = before(text, start, 48);
         const candidate = matchAt(CANDIDATE, text, start)?.[0] ?? '';
         const isMarked = /^[(+]/.test(candidate);
         if (
-            candidate.startsWith('+')
-                ? /[\d)] ?$/.test(left) && !/^\+\d+[ -]/.test(candidate)
-                : isOtherNumber(text, start)
+            candidate.startsWith('+') ? /\d ?$/.test(left) && !/^\+\d+[ -]/.test(candidate) : isOtherNumber(text, start)
         )
             return [];
-        const isInRow = !isMarked && /\d $/.test(left);
-        if (isInRow && !/^(?:0[1-9]|\d{3}[.-])/.test(candidate)) return [];
+        const isInRow = !isMarked && /\d[ /]$/.test(left);
+        if (isInRow && !/^(?:00?[1-9]|\d{3}[.-])/.test(candidate)) return [];
         const isCued = CUE_BEFORE.test(left) && !AMOUNT_BEFORE.test(left);
 
         const cuts = cutsOf(candidate).filter(({ length }) => {

@@ -48,7 +48,8 @@ export class PhraseIndex<Value> {
         this.insert(keys, value);
         // "Blue Heron" is also written BlueHeron, but "A To" must not claim the word "ato".
         const joined = keys.join('');
-        const canJoin = keys.length > 1 && joined.length > 5 && tokens.every(({ isWord }) => isWord);
+        const canJoin =
+            keys.length > 1 && (joined.length > 5 || /[a-z]\d/.test(joined)) && tokens.every(({ isWord }) => isWord);
         if (canJoin && !UNSPACED_SCRIPT.test(joined)) this.insert([joined], value);
     }
 

@@ -21,7 +21,8 @@ export function usedAsName(text: string, { start, end }: Span): boolean {
     const word = text.slice(start, end);
     const left = text.slice(Math.max(0, start - REACH), start);
     const right = text.slice(end, end + REACH);
-    const before = /([\p{L}\d]+)[.,:]? +$/u.exec(left)?.[1]?.toLowerCase() ?? '';
+    const [, previous = '', sign] = /([\p{L}\d]+)([.,:])? +$/u.exec(left) ?? [];
+    const before = previous.toLowerCase();
     const after = /^ +([\p{L}\d]+)/u.exec(right)?.[1]?.toLowerCase() ?? '';
     const isCapitalised = /^\p{Lu}\p{Ll}/u.test(word);
     const hasObject = DETERMINERS.has(after) || OBJECTS.has(after);
@@ -34,7 +35,7 @@ export function usedAsName(text: string, { start, end }: Span): boolean {
         const opensSentence = /(?:^|[.!?:\n])[\s"'(*>-]*$/.test(left);
         return !(opensSentence && (hasObject || (word === 'Will' && /^ +\p{Lu}/u.test(right))));
     }
-    if (DETERMINERS.has(before)) return false;
+    if (DETERMINERS.has(before) && !sign) return false;
     if (/^'s\b/.test(right) || NAME_VERBS.has(after)) return true;
     if (GREETINGS.has(before)) return !hasObject;
     // "tell mark" addresses someone; in "the call will end", the cue is a noun.

@@ -88,7 +88,7 @@ function isPassword(text: string, name: string, link: string, value: Value): boo
 }
 
 function isKey(name: string, link: string, { text, isQuoted }: Value): boolean {
-    if (/\s/.test(text) || text.length < 6) return false;
+    if (text.length < 6 || (/\s/.test(text) && !/secret/i.test(name))) return false;
     if (text.length >= 12 && looksRandom(text)) return name.toLowerCase() !== 'key' || link !== ' ';
     if (/^(?:key|sig|signature|session.?id)$/i.test(name) || link === ' ') return false;
     const isSetting = /[:=>]/.test(link) && (isQuoted || link === '=' || name === name.toUpperCase());
@@ -104,16 +104,37 @@ export const namedSecret: Rule = {
         const from = spanOf(match).end;
         if (/(?:public|next.?page|continuation|[be]os|pad|unk|max)[ _-]?$/i.test(before(text, match.index, 14)))
             return [];
+        // The quote after a prompt such as "Password: " closes a string.
+        if (/^:? ?(["'])[),]/.test(text.slice(from, from + 4))) return [];
         const links = [matchAt(ASSIGNED, text, from)?.[0], matchAt(STATED, text, from)?.[0], text[from] === ' ' && ' '];
         for (const link of links) {
             const value = link ? valueAt(text, from + link.length) : undefined;
-            if (!link || !value || !isSecretValue(value.text) || ABOUT_A_PASSWORD.test(value.text)) continue;
+            if (
+                !link ||
+                !value ||
+                (/^\w+=./.test(value.text) && /\s$/.test(link)) ||
+                !isSecretValue(value.text) ||
+                ABOUT_A_PASSWORD.test(value.text)
+            )
+                continue;
             if (!value.isQuoted && CODE.test(value.text) && !/^\w*\d\w*[([<][^)\]>]*$/.test(value.text)) continue;
             if (password ? isPassword(text, name, link, value) : isKey(name, link, value)) {
                 return [finding('CREDENTIAL', value, password ? 'Named as a password' : 'Named as a key or token')];
             }
         }
         return [];
+    },
+};
+
+export const passwordBeforeItsName: Rule = {
+    hint: /password/i,
+    pattern: / (?:is|as) (?:the|my|your|our|his|her|their|a) (?:[a-z]{2,12} )?password\b/gi,
+    read({ index }, text) {
+        const [quoted, value] = /["'`]?([^\s"'`]{6,})["'`]?$/.exec(before(text, index, 80)) ?? [];
+        if (!quoted || !value || !looksMadeUp(value) || !isSecretValue(value) || ABOUT_A_PASSWORD.test(value))
+            return [];
+        const start = index - quoted.length + quoted.indexOf(value);
+        return [finding('CREDENTIAL', { start, end: start + value.length }, 'Named as a password')];
     },
 };
 

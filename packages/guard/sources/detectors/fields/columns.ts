@@ -3,6 +3,8 @@ import type { Span } from '../../normalise/view';
 import { finding, matchAt, type Rule } from '../rule';
 import { type Field, NUMBER } from './field';
 
+export const IN_COLUMN = 'In a column labelled as';
+
 const CELLS: Record<string, RegExp> = Object.fromEntries(
     [...'\t|;,'].map((sign) => [sign, new RegExp(`(?: *"[^"\\n]*" *|[^${sign}\\n]*)(?:[${sign}]|$)`, 'y')]),
 );
@@ -60,9 +62,7 @@ function readRows(text: string, from: number, separator: string, fields: (Field 
             const cell = line.slice(start, end);
             const value = field && matchAt(field.value, cell, 0)?.[0];
             if (!value || value.length < cell.length / 3 || field.accepts?.(value) === false) continue;
-            found.push(
-                finding(field.type, { start: at + start, end: at + end }, `In a column labelled as ${field.noun}`),
-            );
+            found.push(finding(field.type, { start: at + start, end: at + end }, `${IN_COLUMN} ${field.noun}`));
             misses = 0;
         }
         at += line.length;

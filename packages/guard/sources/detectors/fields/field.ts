@@ -26,8 +26,8 @@ export const NUMBER = String.raw`(?:number|num|no\b|nr\b|id|#)`;
 const GROUP = String.raw`(?=[A-Za-z]{0,12}\d)[A-Za-z\d]{1,24}`;
 /** Groups of letters and digits: `00482913`, `QQ 12 34 56 C`, `1EG4-TE5-MK73`. */
 export const IDENTIFIER = regex('y')`
-    (?:[A-Z]{1,5}[ -]|[a-z]{1,4}-){0,3}${GROUP}
-    (?:[-/.]${GROUP}|-[A-Z]{1,4}\b| (?=[\dA-Z]{2}|\d\b)${GROUP}\b(?![/:]\d|-year| ?(?:yo|y/o|years?|times|days?|mg)\b)){0,7}
+    (?:[A-Z]{1,5}[ /-]|[a-z]{1,4}-){0,3}${GROUP}
+    (?:[-/.]${GROUP}|[/-][A-Z]{1,4}\b| (?=[\dA-Z]{2}|\d\b)${GROUP}\b(?![/:]\d|-year| ?(?:yo|y/o|years?|times|days?|mg)\b)){0,7}
     (?: [A-D]\b)?`;
 
 export const NUMERIC_DATE = String.raw`(?:\d\d?[./-]\d\d?[./-](?:19|20)\d\d|(?:19|20)\d\d[./-]\d\d?[./-]\d\d?|\d\d?/\d\d?/\d\d)`;

@@ -7,7 +7,7 @@ export const governmentId: Field = {
     type: 'GOV_ID',
     noun: 'a government id',
     label: labels`
-        ssn, ss #, social security, soc\.? sec, my social, itin, ein, tin, tax (?:payer )?(?:identification|file|${NUMBER}),
+        ssns?, ss #, social security, soc\.? sec, my social, itin, (?<!(?:ist|und|für|sie|wir|als|nur).)ein, tin, tax (?:payer )?(?:identification|file|${NUMBER}),
         national insurance, nino, ni ${NUMBER}, utr, passport, driv(?:er'?s?'?|ing) licen[cs]e, licen[cs]e ${NUMBER}, dl,
         national (?:identity|identification|id), (?:identity|id) card, state id, government id, green card, alien ${NUMBER},
         uscis, visa ${NUMBER}, residence permit, social insurance, sin ${NUMBER}, tfn, aadhaa?r, pps, ppsn,

@@ -1,5 +1,6 @@
 import type { Detection } from '../../detection';
 import { countUpTo } from '../../normalise/view';
+import { IN_COLUMN } from '../fields/columns';
 import { type Pause, regex } from '../rule';
 
 const RELATIVE = `(?:wife|husband|partner|mother|father|mum|mom|dad|son|daughter|child|kid|baby|toddler|brother|sister|aunt|uncle|cousin|niece|nephew|grand\\w{2,8}|friend|boyfriend|girlfriend|colleague|coworker|boss|manager|neighbou?r|employee|client|customer|resident|student|tenant|patient|member|claimant|applicant)`;
@@ -8,15 +9,15 @@ const NAMED = '§';
 
 /** Wording that belongs to an account of one person's care, wherever in the text it stands. */
 const CASE_NOTE = regex('i')`
-    \b(?:\d{1,3}|[a-z]{3,9})[ -](?:year|yr|month|week|day)s?[ -]old\b(?! (?:\w+ ){0,2}(?:rats|mice|house|car|company|building|laptop|code))
+    \b(?<!(?:to|for|like|am|'m) an? )(?:\d{1,3}|[a-z]{3,9})[ -](?:year|yr|month|week|day)s?[ -]old\b(?! (?:\w+ ){0,2}(?:rats|mice|house|car|company|building|laptop|code))
     |\b\d{1,3} ?(?:yo|y/o|y\.o\.)(?: ?[mf])?\b|\b\d\d ?[mf],? (?:with|w/|c/o|presents|pmh|hx)
-    |\b(?:pt|pmhx?|hx|dx|hpi|c/o|s/p|h/o|r/o)\b(?![.=(]\w)
+    |\b(?:(?<!\d ?)pt|pmhx?|hx|dx|hpi|c/o|s/p|h/o|r/o)\b(?![.=(]\w)
     |\b(?:chief complaint|discharge summary|past medical history|on admission|case report|we (?:report|describe|present) (?:a|the|two|three) (?:\w+ )?(?:case|patient))
     |\b(?:patient|diagnos[ie]s|medications?|meds|allergies|assessment|rx)["*]{0,2} ?:
     |\b(?:the|this|our|my) patient(?:'s)? (?!(?:safety|portal|education|leaflet|information|population|experience|should|can|may|must)\b)
     |(?:^|[.!?\n] ?)patient (?:is|was|has|had|reports|denies|presents|presented|takes|complains|with|on|${NAMED})`;
 
-const SUBJECT = `(?:\\b(?:i|he|she|they|(?:my|our|his|her|their|your|the|this|an?) (?:\\w+ )?${RELATIVE}|${RELATIVE}(?= (?:has|is|was))|ich|er|sie|il|elle|je|ella|él)|${NAMED})`;
+const SUBJECT = `(?:\\b(?:i|he|she|they(?= (?:take|suffer|were diag))|(?:my|our|his|her|their|your|the|this|an?) (?:\\w+ )?${RELATIVE}|${RELATIVE}(?= (?:has|is|was))|ich|er|sie|il|elle|je|ella|él)|${NAMED})`;
 const HAS = `(?:(?:'ve|'s)(?: got| had)?|'m|have|has|had|got|am|is|was|are|take|takes|took|taking|uses?|using|needs?|gets?|started|starts|stopped|began|developed|caught|contracted|suffer\\w*|struggl\\w+|liv\\w+ with|battl\\w+|fighting|underwent|undergo\\w*|receiv\\w+|report\\w*|present\\w*|complain\\w*|recover\\w+|died|tested|feels?|experienc\\w+|manages|relapsed|survived|been|on|hat|habe|nimmt|leidet|souffre|prend|a|tiene|toma|padece)`;
 /** Someone has, takes or undergoes the term that follows. */
 const SOMEONE_HAS = regex(
@@ -25,7 +26,7 @@ const SOMEONE_HAS = regex(
 /** …unless what they have is an essay or a question about it. */
 const AS_A_TOPIC = regex('i')`
     \b(?:question|essay|paper|article|report on|presentation|poster|leaflet|lecture|exam|class|course|project|blog|book|story|thesis
-    |about|writ\w+|research\w*|stud\w+|read\w*|learn\w*|teach\w*|curious|wonder\w*|interested|know|understand|explain|heard|list|information|discover\w*|invent\w+)\b`;
+    |about|writ\w+|research\w*|stud\w+|read\w*|learn\w*|teach\w*|curious|wonder\w*|interested|know|understand|explain|heard|list|information|summary|overview|guidelines?|definition|description|facts|discover\w*|invent\w+)\b`;
 const HYPOTHETICAL = /\b(?:can|could|should|do|would|if|when|whether) (?:i|they|a \w+)\b[^.?!\n]*$/i;
 const OWNS = regex('i')`(?:\b(?:my|his|her)|(?:${NAMED}|\b(?:my|our|his|her|the) ${RELATIVE})'s?) ((?:[\w-]+ ){0,2})$`;
 const CARE = regex('i')`
@@ -64,7 +65,7 @@ function isSomeones(left: string, right: string): boolean {
     if (has && !AS_A_TOPIC.test(has[1] ?? '') && !HYPOTHETICAL.test(left)) return true;
     const owns = OWNS.exec(left);
     if (owns && !AS_A_TOPIC.test(`${owns[1]} ${right.slice(0, 16)}`)) return true;
-    if (CLIPPED.test(left) && !/^[^,]*\b(?:is|are|can|may|in)\b/.test(left + right.slice(0, 6))) return true;
+    if (CLIPPED.test(left) && !/^[^,]*\b(?:is|are|can|could|causes?)\b/.test(left + right)) return true;
     // A row or a list item that pairs a name with a term.
     if (/§[^.?!\n]{0,40}(?:[,;|\t:(]| [—-]) ?"?$/.test(left) && !AS_A_TOPIC.test(left)) return true;
     const sentence = `${left} ${right}`;
@@ -83,8 +84,8 @@ export async function concernsPerson(
     pause: Pause,
 ): Promise<boolean> {
     if (terms.length === 0) return false;
-    if (CASE_NOTE.test(text) || others.some(({ category, type }) => category === 'PHI' || type === 'BIRTH_DATE'))
-        return true;
+    if (CASE_NOTE.test(text) || terms.some(({ reason }) => reason.startsWith(IN_COLUMN))) return true;
+    if (others.some(({ category, type }) => category === 'PHI' || type === 'BIRTH_DATE')) return true;
     const names = others.filter(({ type }) => type === 'PERSON');
     const nameEnds = names.map(({ end }) => end);
     for (const term of terms) {

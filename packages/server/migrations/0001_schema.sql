@@ -238,10 +238,9 @@ CREATE TABLE "connections" (
 );
 --> statement-breakpoint
 CREATE TABLE "documents" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"id" uuid PRIMARY KEY NOT NULL,
 	"connection_id" uuid,
 	"file_id" uuid,
-	"source_key" text,
 	"version" text,
 	"title" "bytea" NOT NULL,
 	"text" "bytea",
@@ -357,7 +356,7 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "assistants_owner_id_index" ON "assistants" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "assistants_file_ids_index" ON "assistants" USING gin ("file_ids");--> statement-breakpoint
 CREATE INDEX "assistants_shared_group_ids_index" ON "assistants" USING gin ("shared_group_ids");--> statement-breakpoint
-CREATE UNIQUE INDEX "documents_connection_id_source_key_index" ON "documents" USING btree ("connection_id","source_key");--> statement-breakpoint
+CREATE INDEX "documents_connection_id_index" ON "documents" USING btree ("connection_id");--> statement-breakpoint
 CREATE INDEX "documents_acl_group_ids_index" ON "documents" USING gin ("acl_group_ids") WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "documents_with_problems" ON "documents" USING btree ("connection_id") WHERE problem is not null;--> statement-breakpoint
 CREATE INDEX "files_expires_at_index" ON "files" USING btree ("expires_at");--> statement-breakpoint

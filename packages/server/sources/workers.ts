@@ -1,6 +1,7 @@
 import { startBacklogCount } from '@/app/audit/backlogCount';
 import { startTurnUpkeep } from '@/app/chat/runningTurns';
 import { organisationApply } from '@/app/identity/organisationApply';
+import { startKnowledge } from '@/app/knowledge/startKnowledge';
 import { startVaultPurge } from '@/app/vault/vaultPurge';
 import type { Services } from '@/services';
 
@@ -8,6 +9,7 @@ import type { Services } from '@/services';
 const STARTERS: ((services: Services) => unknown)[] = [
     organisationApply,
     startVaultPurge,
+    startKnowledge,
     startTurnUpkeep,
     startBacklogCount,
 ];

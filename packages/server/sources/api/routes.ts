@@ -1,10 +1,13 @@
 import { alertRoutes } from '@/api/alertRoutes';
 import type { Api } from '@/api/api';
+import { assistantRoutes } from '@/api/assistantRoutes';
 import { auditRoutes } from '@/api/auditRoutes';
 import { authRoutes } from '@/api/authRoutes';
 import { chatRoutes } from '@/api/chatRoutes';
 import { completionRoutes } from '@/api/completionRoutes';
+import { connectionRoutes } from '@/api/connectionRoutes';
 import { conversationRoutes } from '@/api/conversationRoutes';
+import { fileRoutes } from '@/api/fileRoutes';
 import { healthRoutes } from '@/api/healthRoutes';
 import { insightRoutes } from '@/api/insightRoutes';
 import { modelRoutes } from '@/api/modelRoutes';
@@ -25,5 +28,8 @@ export const ROUTES: ((api: Api, services: Services) => unknown)[] = [
     insightRoutes,
     userRoutes,
     modelRoutes,
+    fileRoutes,
+    assistantRoutes,
+    connectionRoutes,
     webAppRoutes,
 ];

@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { LIMITS } from '@gateway/contract';
 import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
+import { KEPT_MS } from '@/app/files/fileCreate';
 import { documentClear, documentIndex } from '@/app/knowledge/documentIndex';
 import { fingerprint } from '@/app/knowledge/fingerprint';
 import { isLapsed, NEW_LEASE_END, whileLeased } from '@/app/knowledge/whileLeased';
@@ -65,7 +66,7 @@ async function claimNext({ db, lifecycle }: Services): Promise<FileRow | undefin
 }
 
 function fileIndex(services: Services, file: FileRow): Promise<void> {
-    const change = (values: Parameters<ReturnType<typeof services.db.update<typeof files>>['set']>[0]) =>
+    const change = (values: PgUpdateSetSource<typeof files>): Promise<unknown[]> =>
         services.db
             .update(files)
             .set(values)
@@ -99,7 +100,7 @@ async function passagesMake(services: Services, file: FileRow, signal: AbortSign
     const { db, cipher } = services;
     const id = fingerprint(services, [file.id]);
     const title = cipher.open(file.name, `files.name:${file.id}`);
-    const uploadedAt = new Date(file.expiresAt.getTime() - LIMITS.vaultDays * 86_400_000);
+    const uploadedAt = new Date(file.expiresAt.getTime() - KEPT_MS);
     await db
         .insert(documents)
         .values({ id, fileId: file.id, title: cipher.seal(title, `documents.title:${id}`), modifiedAt: uploadedAt })

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { fingerprint } from '@/app/knowledge/fingerprint';
+import { inBatches } from '@/app/knowledge/inBatches';
 import { type PassageContent, passagesCut } from '@/app/knowledge/passagesCut';
 import { embedPassages } from '@/embedding/embed';
 import type { Services } from '@/services';
@@ -31,7 +32,7 @@ export async function documentIndex(services: Services, document: DocumentText, 
     if (!detections) throw new Error('The scanner gave no result');
 
     let passageCount = 0;
-    for (const batch of inBatches(passagesCut(text, detections))) {
+    for (const batch of inBatches(passagesCut(text, detections), BATCH)) {
         passageCount += await passagesStore(services, document, batch, signal);
     }
     signal.throwIfAborted();
@@ -61,10 +62,4 @@ async function passagesStore(
     });
     await services.db.insert(passages).values(rows).onConflictDoNothing();
     return rows.length;
-}
-
-function* inBatches<Item>(items: Iterable<Item>): Generator<Item[]> {
-    const batch: Item[] = [];
-    for (const item of items) if (batch.push(item) === BATCH) yield batch.splice(0);
-    if (batch.length > 0) yield batch;
 }

@@ -1,6 +1,6 @@
 import { CONNECTION_STATUSES, CONNECTION_TYPES, FILE_STATUSES, VISIBILITIES } from '@gateway/contract';
 import { sql } from 'drizzle-orm';
-import { halfvec, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { halfvec, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { moment, randomId, sealed, uuidList } from './columns';
 import { users } from './identity';
 import { tenants } from './tenant';
@@ -84,13 +84,13 @@ export const connections = pgTable('connections', {
 export const documents = pgTable(
     'documents',
     {
-        id: randomId(),
+        /** A keyed hash of where it comes from, since a path can name a person. */
+        id: uuid('id').primaryKey(),
         connectionId: uuid('connection_id').references(() => connections.id, { onDelete: 'cascade' }),
         fileId: uuid('file_id')
             .unique()
             .references(() => files.id, { onDelete: 'cascade' }),
-        /** Keyed hashes, since a path can name a person. `version` is null until the document has been dealt with. */
-        sourceKey: text('source_key'),
+        /** A keyed hash of the source's version, null until the document has been dealt with. */
         version: text('version'),
         title: sealed('title').notNull(),
         text: sealed('text'),
@@ -102,7 +102,7 @@ export const documents = pgTable(
         problem: text('problem'),
     },
     (table) => [
-        uniqueIndex().on(table.connectionId, table.sourceKey),
+        index().on(table.connectionId),
         index().using('gin', table.aclGroupIds).with({ fastupdate: 'off' }),
         index('documents_with_problems').on(table.connectionId).where(sql`problem is not null`),
     ],

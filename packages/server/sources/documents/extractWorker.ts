@@ -1,0 +1,4 @@
+import { readDocument } from '@/documents/readDocument';
+import { serveParent } from '@/documents/serveParent';
+
+serveParent(readDocument);

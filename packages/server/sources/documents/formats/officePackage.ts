@@ -1,0 +1,75 @@
+import { posix } from 'node:path';
+import { unzipSync } from 'fflate';
+import iconv from 'iconv-lite';
+import { Unreadable } from '@/documents/extraction';
+import { type Attributes, elementsOf } from '@/documents/walkXml';
+
+const MAX_UNPACKED_BYTES = 200 * 2 ** 20;
+
+interface Link {
+    id: string;
+    /** The last word of the relationship's type, such as `header`. */
+    type: string;
+    path: string;
+}
+
+/** The XML parts of a DOCX, XLSX or PPTX file, and the links between them. */
+export class OfficePackage {
+    private readonly parts: Map<string, Uint8Array>;
+
+    constructor(bytes: Uint8Array) {
+        let unpacked = 0;
+        // fflate writes no more of a part than the size that it declares.
+        const parts = unzipSync(bytes, {
+            filter({ name, originalSize }) {
+                if (!/\.(xml|rels)$/i.test(name)) return false;
+                unpacked += originalSize;
+                if (unpacked > MAX_UNPACKED_BYTES)
+                    throw new Unreadable('The file unpacks to more than 200 MB. Split it.');
+                return true;
+            },
+        });
+        this.parts = new Map(
+            Object.entries(parts).map(([name, part]) => [name.replaceAll('\\', '/').toLowerCase(), part]),
+        );
+    }
+
+    xml(path: string): string {
+        const part = this.parts.get(path);
+        if (!part) throw new Error('A part is missing');
+        return iconv.decode(
+            Buffer.from(part.buffer, part.byteOffset, part.length),
+            (part[0] ?? 0) >= 0xfe ? 'utf-16' : 'utf-8',
+        );
+    }
+
+    /** The parts of these types that `from` links to, type by type. The package itself is ''. */
+    linked(from: string, types: readonly string[]): string[] {
+        const links = this.links(from);
+        return [
+            ...new Set(types.flatMap((type) => links.filter((link) => link.type === type).map(({ path }) => path))),
+        ];
+    }
+
+    /** A workbook's sheets or a presentation's slides, in their order. */
+    listed(from: string, element: string): { path: string; attributes: Attributes }[] {
+        const paths = new Map(this.links(from).map(({ id, path }) => [id, path]));
+        return elementsOf(this.xml(from), element).flatMap((attributes) => {
+            const linkId = Object.entries(attributes).find(([name]) => name.endsWith(':id'))?.[1];
+            return linkId ? [{ path: paths.get(linkId) ?? '', attributes }] : [];
+        });
+    }
+
+    private links(from: string): Link[] {
+        const folder = posix.dirname(from);
+        const list = posix.join(folder, '_rels', `${posix.basename(from)}.rels`);
+        if (!this.parts.has(list)) return [];
+        return elementsOf(this.xml(list), 'Relationship')
+            .filter(({ TargetMode }) => TargetMode !== 'External')
+            .map(({ Id = '', Type = '', Target = '' }) => ({
+                id: Id,
+                type: posix.basename(Type),
+                path: posix.resolve('/', folder, Target).slice(1).toLowerCase(),
+            }));
+    }
+}

@@ -1,0 +1,78 @@
+import { createRequire } from 'node:module';
+import { join } from 'node:path';
+import type { getDocumentProxy } from 'unpdf';
+import { type ExtractedText, refuseTooMuchText, Unreadable } from '@/documents/extraction';
+
+type Page = Awaited<ReturnType<Awaited<ReturnType<typeof getDocumentProxy>>['getPage']>>;
+
+interface Annotation {
+    subtype: string;
+    fieldName?: string;
+    alternativeText?: string;
+    fieldValue?: string | string[] | null;
+    contentsObj?: { str: string };
+}
+
+/** A scanner's stamp or a page number is all the text that a scanned page has. */
+const STAMP_CHARS = 40;
+
+export async function readPdf(bytes: Buffer): Promise<ExtractedText> {
+    const { getDocumentProxy, getResolvedPDFJS } = await import('unpdf');
+    const { OPS } = await getResolvedPDFJS();
+    // Chinese, Japanese and Korean fonts are read through these tables.
+    const cMapUrl = join(createRequire(import.meta.url).resolve('pdfjs-dist/package.json'), '../cmaps/');
+    const pdf = await getDocumentProxy(new Uint8Array(bytes), { cMapUrl, verbosity: 0 }).catch((error) => {
+        if (error?.name !== 'PasswordException') throw error;
+        throw new Unreadable('The PDF is password-protected. Remove the password and upload it again.');
+    });
+    const showsPicture = async (page: Page): Promise<boolean> =>
+        (await page.getOperatorList()).fnArray.some(
+            (op) => op === OPS.paintImageXObject || op === OPS.paintImageMaskXObject,
+        );
+
+    try {
+        const pages: string[] = [];
+        const unread: number[] = [];
+        let chars = 0;
+        for (let number = 1; number <= pdf.numPages; number++) {
+            const page = await pdf.getPage(number);
+            const text = await pageText(page);
+            if (!text || (text.length < STAMP_CHARS && (await showsPicture(page)))) unread.push(number);
+            chars += text.length;
+            refuseTooMuchText(chars);
+            pages.push(text);
+            page.cleanup();
+        }
+        if (chars === 0)
+            throw new Unreadable('The PDF has no text; it looks like a scan. Run text recognition (OCR) on it first.');
+        return { text: pages.join('\n\n'), warning: unread.length > 0 ? unreadWarning(unread) : undefined };
+    } finally {
+        await pdf.loadingTask.destroy();
+    }
+}
+
+async function pageText(page: Page): Promise<string> {
+    const { items } = await page.getTextContent();
+    const body = items.map((item) => ('str' in item ? item.str + (item.hasEOL ? '\n' : '') : '')).join('');
+    const annotations: Annotation[] = await page.getAnnotations();
+    return [body, ...annotations.map(annotationText).filter(Boolean)].join('\n').trim();
+}
+
+/** What was typed into a form, and comments. */
+function annotationText({ subtype, fieldName, alternativeText, fieldValue, contentsObj }: Annotation): string {
+    if (subtype === 'Widget') {
+        return fieldValue?.length && fieldValue !== 'Off' ? `${alternativeText || fieldName}: ${fieldValue}` : '';
+    }
+    return contentsObj?.str && subtype !== 'Popup' && subtype !== 'Link' ? `Comment: ${contentsObj.str}` : '';
+}
+
+function unreadWarning(pages: readonly number[]): string {
+    const ranges: [first: number, last: number][] = [];
+    for (const page of pages) {
+        const range = ranges.at(-1);
+        if (range?.[1] === page - 1) range[1] = page;
+        else ranges.push([page, page]);
+    }
+    const list = ranges.map(([first, last]) => (first === last ? first : `${first}–${last}`)).join(', ');
+    return `Not read, being scanned, pictures or blank: ${pages.length === 1 ? 'page' : 'pages'} ${list}`;
+}

@@ -22,7 +22,7 @@ export function Chip({ label, icon, variant = 'plain', selected, style, ...props
         <Touchable
             aria-label={label}
             role={selected === undefined ? 'button' : isFilter ? 'radio' : 'switch'}
-            aria-checked={selected}
+            aria-checked={props.role === 'button' ? undefined : selected}
             {...props}
             feedback="fade"
             style={[styles.target, props.disabled && styles.disabled, style]}

@@ -2,6 +2,7 @@ export { Avatar } from './Avatar';
 export { Banner } from './Banner';
 export { Button } from './Button';
 export { Chip } from './Chip';
+export { ChipChoice } from './ChipChoice';
 export { ChoiceRow } from './ChoiceRow';
 export { EmptyState } from './EmptyState';
 export { ErrorState } from './ErrorState';

@@ -5,6 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { Platform, useWindowDimensions } from 'react-native';
 import { useUnistyles } from 'react-native-unistyles';
 import { useIsWide } from '@/hooks/useIsWide';
+import { AlertWatch } from '@/push/AlertWatch';
 import { DrawerContent } from '@/screens/drawer/DrawerContent';
 import { useProfile } from '@/state/sessionStore';
 import { strings } from '@/strings';
@@ -69,6 +70,7 @@ export function AppNavigator(): ReactElement {
                 >
                     <Drawer.Screen name="Main" component={MainStack} />
                 </Drawer.Navigator>
+                <AlertWatch />
             </BottomSheetModalProvider>
         </NavigationContainer>
     );

@@ -14,7 +14,7 @@ export type RouteParams = {
     ModelEditor: { modelId?: string } | undefined;
     Connections: undefined;
     ConnectionEditor: { connectionId?: string } | undefined;
-    Activity: undefined;
+    Activity: { tab?: 'alerts' } | undefined;
     Insights: undefined;
 };
 

@@ -1,3 +1,4 @@
+import { activity } from './activity';
 import { admin } from './admin';
 import { assistants } from './assistants';
 import { chat } from './chat';
@@ -7,4 +8,4 @@ import { settings } from './settings';
 import { shell } from './shell';
 import { signIn } from './signIn';
 
-export const strings = { admin, assistants, chat, common, insights, settings, shell, signIn };
+export const strings = { activity, admin, assistants, chat, common, insights, settings, shell, signIn };

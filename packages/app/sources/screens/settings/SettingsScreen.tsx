@@ -6,6 +6,7 @@ import { signOut } from '@/auth/signOut';
 import { Avatar, Group, Row, Screen, Text } from '@/components';
 import { dialogs } from '@/dialogs/dialogs';
 import { useAction } from '@/hooks/useAction';
+import { TrainingCards } from '@/screens/insights/TrainingCards';
 import { useProfile } from '@/state/sessionStore';
 import { strings } from '@/strings';
 import { ApiKeysGroup } from './ApiKeysGroup';
@@ -41,6 +42,7 @@ export function SettingsScreen(): ReactElement {
                 />
             </Group>
             <ThemeGroup />
+            <TrainingCards />
             <ApiKeysGroup />
             <Group>
                 <Row

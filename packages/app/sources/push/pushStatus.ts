@@ -1,0 +1,2 @@
+/** `unsupported` is a browser. */
+export type PushStatus = 'registered' | 'undetermined' | 'denied' | 'failed' | 'unsupported';

@@ -15,11 +15,11 @@ const keepLibrariesOutside = {
 };
 
 /** Bundles the command and each `*Worker.ts` into dist/. It takes under a second, so it always runs. */
-export async function buildServer({ workersOnly = false } = {}) {
+export async function buildServer() {
     const { build } = await import('esbuild');
     const workers = readdirSync(SOURCES, { recursive: true }).filter((path) => path.endsWith('Worker.ts'));
     const { outputFiles } = await build({
-        entryPoints: [...workers, ...(workersOnly ? [] : ['cli.ts'])].map((path) => join(SOURCES, path)),
+        entryPoints: [...workers, 'cli.ts'].map((path) => join(SOURCES, path)),
         absWorkingDir: ROOT,
         outdir: 'dist',
         entryNames: '[name]',

@@ -1,5 +1,5 @@
 import { buildServer } from '../../../scripts/lib/buildServer.mjs';
 
 export default async function setup() {
-    await buildServer({ workersOnly: true });
+    await buildServer();
 }

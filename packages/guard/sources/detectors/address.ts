@@ -8,7 +8,7 @@ const ROMANCE_NAME = `(?:(?:de|del|della|dei|du|des|da|do|dos|la|las|los|le) |[d
 const UK_POSTCODE = String.raw`[A-PR-UWYZ][A-HK-Y]?\d[A-Z\d]? \d[ABD-HJLNP-UW-Z]{2}`;
 
 const ADDRESS = regex('gu')`
-    (?<![\p{L}\d])(?:
+    (?=[\d\p{Lu}acfdpu])(?<![\p{L}\d])(?:
     ${HOUSE},? (?:(?:${NAME}|\d{1,3}(?:st|nd|rd|th)) ){1,3}(?:${STREET_TYPES}|${STREET_TYPES.toUpperCase()})(?: [NS][EW]\b)?
     |${HOUSE}(?: bis| ter)?,? (?:[Rr]ue|[Aa]venue|[Bb]oulevard|[Cc]hemin|[Aa]llée|[Ii]mpasse|[Qq]uai|place(?= d[eu]))(?: ${ROMANCE_NAME}){1,4}
     |(?:[Cc]alle|C/|[Aa]venida|Avda\.|[Pp]aseo|Carrer|Rua|Rúa|Via|Viale|Vicolo|Corso|Piazza|ul\.)(?: ${ROMANCE_NAME}){1,4},? (?:n[.º°]{1,2} ?)?${HOUSE}
@@ -46,8 +46,9 @@ const UNIT = String.raw`(?:[Aa]pt|APT|[Aa]partment|[Ss]uite|SUITE|[Ss]te|[Ff]lat
 const PLACE = `${NAME}(?: (?:(?:upon|on|am|de|la|sur) )?${NAME}){0,2}`;
 const GAP = String.raw`\.?(?:,? {1,4}|,?[ \r]{0,2}\n[ ,]{0,8}|,)`;
 const LEADING = regex('u')`(?<![\p{L}\d.,:/-])(?:(?:${UNIT}),?\s|\d{1,5}[A-Za-z]? ){1,2}$`;
+const LOWER_CASE_TOWN = String.raw`(?:\p{Ll}{3,20},? ){0,2}[a-z]{1,2}\d[a-z\d]? \d[a-z]{2}`;
 const TRAILING = regex('uy')`
-    ${GAP}(?:${UNIT}
+    ${GAP}(?:${UNIT}|${LOWER_CASE_TOWN}
     |(?:${PLACE}${GAP}){0,3}(?:${UK_POSTCODE}|[A-Z]\d[A-Z] ?\d[A-Z]\d|\d{5}(?:-\d{4})?(?! \p{Lu})|[A-Z]{2,3} \d{4,5})
     |\d{4,5}(?: [A-Z]{2})? ${NAME}
     )(?![\p{L}\d]|[/.:-]\d)`;

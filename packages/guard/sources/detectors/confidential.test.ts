@@ -17,6 +17,9 @@ describe('marked material', () =>
         «CONFIDENTIAL Invention disclosure: a hinge that cools itself.⏎⏎It has two chambers.»
         «CONFIDENTIAL CONFIDENTIAL The depot closes in June»
         «CONFIDENTIAL Streng vertraulich⏎Das Werk schließt im Juni.»
+        «CONFIDENTIAL CONFIDENTIAL - we will buy the mill.» Summarise the above.
+        «CONFIDENTIAL CONFIDENTIAL⏎We will close the depot.⏎⏎Please tell staff in June.»
+        Trade secret: what is it?
         How do I keep confidential files safe, and is proprietary software worse?
         What does "CONFIDENTIAL" mean on a letter? Write an invention disclosure template.
         How should I store papers marked confidential?

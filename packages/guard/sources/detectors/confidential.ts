@@ -1,4 +1,5 @@
 import type { Span } from '../normalise/view';
+import { markedBlock } from './markedBlock';
 import { before, finding, matchAt, type Rule, regex, spanOf } from './rule';
 
 const QUALIFIER =
@@ -21,13 +22,6 @@ const DECLARES = regex('i')`
 /** The footer of every corporate email, and a contract's clause about secrecy, mark nothing. */
 const BOILERPLATE = /intended (?:solely|only|recipient|for the)|in error|shall mean|" means|addressee/i;
 
-const CLOSING =
-    /\n[^\p{L}\n]{0,40}end(?: of)? (?:confidential|proprietary|(?:invention )?disclosure|document|memo)[^\n]{0,60}|\[\/confidential\]|<\/confidential>/giu;
-const REQUEST = regex('i')`
-    ^(?:(?:now|also|ok|so),? )?(?:please|pls|can you|could you|would you|summari[sz]e|translate|rewrite|reword|proofread|explain
-    |review|draft|write|make|give|tell|what|how|why|is (?:this|it)|does|thanks|thank you|unrelated|separately|here(?: is|'s))\b`;
-const LONGEST_REQUEST = 240;
-
 function isMarking(text: string, { start, end }: Span): boolean {
     const marking = text.slice(start, end);
     const left = before(text, start, 90);
@@ -40,6 +34,7 @@ function isMarking(text: string, { start, end }: Span): boolean {
         return false;
     const isQuestion = /^[^.:\n]*\?/.test(right);
     if (DECLARES.test(left)) return !isQuestion && !(/marked(?: as)? $/i.test(left) && !/^[^.\n]{0,30}:/.test(right));
+    if (/^: (?:what|how|why)\b[^.\n]{0,60}\?\s*$/i.test(right)) return false;
     // A quoted word is mentioned rather than used.
     if (/["']$/.test(left) && /^["']/.test(right)) return false;
     const isCapitals = marking === marking.toUpperCase();
@@ -53,45 +48,13 @@ function isMarking(text: string, { start, end }: Span): boolean {
     return opens && closes && (!followsWord || /^\p{Lu}/u.test(marking));
 }
 
-/** Where the material ends: at its closing mark or fence, or before a last paragraph that asks for something. */
-function endOfBlock(text: string, marking: Span): number {
-    const fences = before(text, marking.start, 200).match(/```|"""/g) ?? [];
-    const fenceAt = fences.length % 2 ? text.indexOf(fences.at(-1) as string, marking.end) : -1;
-    if (fenceAt >= 0) return fenceAt;
-    const closing = matchAt(CLOSING, text, marking.end);
-    if (closing) return spanOf(closing).end;
-    const content = text.trimEnd();
-    const lastBreak = content.lastIndexOf('\n\n');
-    const last = content.slice(lastBreak).trim();
-    const hasBody = /\p{L}/u.test(text.slice(marking.end, Math.max(marking.end, lastBreak)));
-    return hasBody && last.length < LONGEST_REQUEST && REQUEST.test(last) ? lastBreak : text.length;
-}
-
-/** Where material that is marked at its foot begins: after the request that introduces it, if there is one. */
-function startOfBlock(text: string): number {
-    const opening = /^[^\n]{0,240}?(?::\s|\n)\s*/.exec(text.slice(0, LONGEST_REQUEST + 20))?.[0] ?? '';
-    return REQUEST.test(opening) || /\b(?:this|following|below)\b.*:\s*$/i.test(opening) ? opening.length : 0;
-}
-
 export const confidential: Rule = {
     hint: /confiden|proprietary|secret|internal|distribut|disclos|privileg|under nda|invention|patent|vertr|geheimnis|riservato/i,
     pattern: MARKING,
     read(match, text) {
-        const marking = spanOf(match);
-        if (!isMarking(text, marking)) return [];
-        const end = marking.start + text.slice(marking.start, endOfBlock(text, marking)).trimEnd().length;
-        const following = text.slice(marking.end, end);
-        // Little after it makes it a footer, and so does coming back on every page.
-        const standsAlone = /^[^\n]{0,60}\n/.test(following);
-        const isFooter =
-            (following.length < 80 && !/:.*\w|\n.*\w|[.—-] (?!do not|all rights|page)\w+ \w+ \w/is.test(following)) ||
-            (standsAlone && marking.start > 400 && following.includes(match[0]));
-        const lineStart =
-            marking.start - (/[[(*#=-][ [(*#=-]{0,40}$/.exec(before(text, marking.start, 42))?.[0].length ?? 0);
-        const start = isFooter ? Math.min(startOfBlock(text), lineStart) : lineStart;
-        const reason = /invention|patent/i.test(match[0])
-            ? 'An invention disclosure'
-            : 'Marked as confidential or proprietary';
-        return [finding('CONFIDENTIAL', { start, end }, reason)];
+        if (!isMarking(text, spanOf(match))) return [];
+        const isInvention = /invention|patent/i.test(match[0]);
+        const reason = isInvention ? 'An invention disclosure' : 'Marked as confidential or proprietary';
+        return [finding('CONFIDENTIAL', markedBlock(text, spanOf(match)), reason)];
     },
 };

@@ -21,7 +21,7 @@ describe('known formats', () =>
         task-scheduler-design-2031, sk-test-plan-for-the-spring-sale, sk-${'x'.repeat(32)}`));
 
 describe('connections and commands', () =>
-    cases(String.raw`
+    cases(`
         mongodb+srv://svc:«CREDENTIAL p%40ss%2Fword»@db.example/app
         redis://:«CREDENTIAL open@sesame»@cache.example:6379
         Server=db;User Id=sa;Password=«CREDENTIAL Blue;sky7»;Encrypt=true
@@ -42,6 +42,8 @@ describe('settings', () =>
         PASSWORD=«CREDENTIAL ab\ncd9»
         x-api-key: «CREDENTIAL 0f3a9c1e77b24d58a6c0e1f2b3d4a5c6»
         token = "«CREDENTIAL 3f2b8c1e-1111-4e9b-8c55-0d1e2f3a4b5c»"
+        - name: DB_PASSWORD⏎  value: «CREDENTIAL s3cretValue»
+        Cookie: session=«CREDENTIAL ${random(24)}»; theme=dark
         password = getpass()⏎token = request.headers.get("token")⏎secret = process.env.JWT_SECRET;
         login(user, password=password); self.password = new_password
         password: string;⏎api_key: Optional[str] = None⏎max_token=4096
@@ -60,6 +62,7 @@ describe('prose', () =>
         Das Passwort lautet «CREDENTIAL Geheim#44», mein PIN ist «CREDENTIAL 4821»
         the passphrase is «CREDENTIAL amber otter violin gravel», keep it safe
         our API key is «CREDENTIAL ${random(32)}».
+        log in with admin / «CREDENTIAL Xk29!fjq», the password is «CREDENTIAL amber otter violin gravel»
         The password is wrong. My password is expired, and the password is too short.
         The password is 12 characters long, and a password is case-sensitive.
         Write a password policy. Password: required. The secret is patience.

@@ -1,8 +1,10 @@
 import { address } from './address';
-import { card, cardCode } from './card';
+import { card } from './card';
+import { cardCode } from './cardDetails';
 import { confidential } from './confidential';
 import { authorizationHeader, commandPassword, urlPassword } from './credentials/connection';
-import { namedSecret, passphrase, passwordBeforeItsName } from './credentials/namedSecret';
+import { namedKey } from './credentials/namedKey';
+import { loginPair, passphrase, password, passwordBeforeItsName } from './credentials/password';
 import { privateKey } from './credentials/privateKey';
 import { randomToken, tokenFormat } from './credentials/tokenFormat';
 import { email, spelledEmail } from './email';
@@ -22,13 +24,22 @@ import type { Rule } from './rule';
 const FIELDS = [birthDate, governmentId, bankAccount, plainAccount, recordNumber, insuranceNumber, postcode];
 
 /** These also read the text with its escapes left as they are, since a password may hold `%40` or `\n`. */
-export const LITERAL_RULES: readonly Rule[] = [urlPassword, commandPassword, namedSecret];
+export const LITERAL_RULES: readonly Rule[] = [urlPassword, commandPassword, password, namedKey];
 
 export const RULES: readonly Rule[] = [
     ...[email, spelledEmail, phone, address, titledName, labelledName, ipv4, ipv6],
     ...[card, cardCode, iban, nationalId, nhsNumber],
     ...[...FIELDS.map(labelled), dateBeforeItsLabel, columns([...FIELDS, ...COLUMN_FIELDS])],
-    ...[privateKey, tokenFormat, authorizationHeader, ...LITERAL_RULES, passphrase, passwordBeforeItsName, randomToken],
+    ...[
+        privateKey,
+        tokenFormat,
+        authorizationHeader,
+        ...LITERAL_RULES,
+        passphrase,
+        passwordBeforeItsName,
+        loginPair,
+        randomToken,
+    ],
     ...[statedTerm, clinicalShorthand, dosedDrug],
     confidential,
 ];

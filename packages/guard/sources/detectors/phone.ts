@@ -1,4 +1,4 @@
-import { type CountryCode, isPossiblePhoneNumber, isValidPhoneNumber } from 'libphonenumber-js/max';
+import { isPossiblePhoneNumber, isValidPhoneNumber } from 'libphonenumber-js/max';
 import { isOtherNumber } from './otherNumber';
 import { before, digitsOf, finding, matchAt, type Rule, regex } from './rule';
 
@@ -8,6 +8,7 @@ const CUE_BEFORE = regex('i')`
     |(?:my|his|her|their|your|our|new|direct|home|work|office) (?:number|no|line|#)|anrufen|ruf|erreich\w+|appele[rz]|joindre|ll[aá]m\w+|chiama\w*)\b)
     [^\d\n=]{0,28}\s{0,3}$
     |(?:\b(?:desk|office|home|work|direct)"? ?:|(?:^|\n|\| )[TMPF] ?[:.])[\s"]{0,4}$`;
+const NEAR_CUE = new RegExp(`${PHONE_WORD}|@`, 'i');
 const CUE_AFTER = regex('iy')`[ -]{0,3}\(?(?:fax|mobile|cell|phone|tel|office|home|work|direct)\b(?! ?[a-z])`;
 /** What the cue word may be about instead: "the API call took 1200000", "phone sales of 1 200 000". */
 const AMOUNT_BEFORE =
@@ -16,7 +17,6 @@ const AMOUNT_BEFORE =
 const NORTH_AMERICAN =
     /^(?:(?:00)?1[ .-]?)?(?:\(\d{3}\)[ -]{0,2}\d{3}[ .-]?|[2-9]\d\d(?:[-/ ]\d{3}-|\.\d{3}\.| - \d{3} - ))\d{4}$/;
 const SPACED_NORTH_AMERICAN = /^(?:1 )?[2-9]\d\d \d{3} \d{4}$/;
-const TRUNK_ZERO_COUNTRIES: CountryCode[] = ['GB', 'DE', 'FR', 'IT', 'NL', 'BE', 'CH', 'AT', 'IE', 'SE', 'AU'];
 const DATE_OR_ADDRESS = regex('')`
     ^(?:[0-3]?\d([./-])[0-3]?\d\1(?:(?:19|20)\d\d\b|\d\d(?: |$))|(?:19|20)\d\d([./-])[01]?\d\2[0-3]?\d\b
     |(?:19|20)\d\d ?- ?(?:19|20)\d\d$|\d{1,3}(?:\.\d{1,3}){3}$|\d+\.\d\d?$|0\.\d+$|0\d{3} ?- ?[012]\d[03]0$)`;
@@ -38,9 +38,7 @@ function reasonFor(number: string, hasCue: boolean): string | undefined {
     if (/^[67]\d\d \d\d \d\d \d\d$/.test(number)) return 'Written as a Spanish mobile number';
     if (!/^\(?0[1-9]/.test(number) || !isGrouped || digits.length < 9 || digits.length > 12) return;
     if (/^0\d{4}-\d{4}$|\b\d\b|^0[1-9] 0[1-9] 0[1-9]/.test(number)) return;
-    return TRUNK_ZERO_COUNTRIES.some((country) => isPossiblePhoneNumber(number, country))
-        ? 'A national phone number'
-        : undefined;
+    return 'Written as a national phone number';
 }
 
 const CANDIDATE = /\(?(?:\+ ?)?\d{1,15}\)?(?:(?: ?[-/] ?|[ .]|(?<=\))|(?=\())\(?\d{1,12}\)?){0,7}/y;
@@ -54,33 +52,34 @@ function cutsOf(candidate: string): string[] {
     return cuts.reverse().filter((cut) => cut.length >= 7 && cut.split('(').length === cut.split(')').length);
 }
 
+/** A sum's second term, an order number, or the middle of a row of numbers. */
+function isSomethingElse(left: string, candidate: string): boolean {
+    if (candidate.startsWith('+')) return /\d ?$/.test(left) && !/^\+\d+[ -]/.test(candidate);
+    const isInRow = /\d[ /]$/.test(left.slice(-2)) && !/^(?:\(|00?[1-9]|\d{3}[.-])/.test(candidate);
+    return isInRow || isOtherNumber(left, left.length);
+}
+
 export const phone: Rule = {
-    pattern:
-        /(?:\(?\+ ?|\((?=\d{1,5}\))|(?<![\w+]|\d[.,:-]|[A-Z]-)|(?<=\b(?:[Tt]el|[Ff]ax|[Pp]hone)|\b(?:TEL|FAX|PH)-?))\d(?=(?:[ ()./-]{0,3}\d){6})/g,
+    pattern: regex('g')`
+        (?=[\d(+])
+        (?:\(?\+ ?|\((?=\d{1,5}\))|(?<![\w+]|\d[.,:-]|[A-Z]-)|(?<=\b(?:[Tt]el|[Ff]ax|[Pp]hone|TEL|FAX|PH)-?))
+        \d(?=(?:[ ()./-]{0,3}\d){6})`,
     read({ index: start }, text) {
         const left = before(text, start, 48);
         const candidate = matchAt(CANDIDATE, text, start)?.[0] ?? '';
-        const isMarked = /^[(+]/.test(candidate);
-        if (
-            candidate.startsWith('+') ? /\d ?$/.test(left) && !/^\+\d+[ -]/.test(candidate) : isOtherNumber(text, start)
-        )
-            return [];
-        const isInRow = !isMarked && /\d[ /]$/.test(left);
-        if (isInRow && !/^(?:00?[1-9]|\d{3}[.-])/.test(candidate)) return [];
+        if (isSomethingElse(left, candidate)) return [];
         const isCued = CUE_BEFORE.test(left) && !AMOUNT_BEFORE.test(left);
-
-        const cuts = cutsOf(candidate).filter(({ length }) => {
-            return matchAt(EXTENSION, text, start + length) || !matchAt(RUNS_ON, text, start + length);
-        });
-        for (const number of cuts) {
+        for (const number of cutsOf(candidate)) {
             const end = start + number.length;
-            const isWhole = !/^ \d+(?![\d:/.-])/.test(text.slice(end, end + 12));
-            if (!isWhole && !isMarked && !isCued && !/[.-]/.test(number) && !/^0\d{3}/.test(number)) continue;
-            const reason = reasonFor(number, isCued || matchAt(CUE_AFTER, text, end) !== null);
-            if (reason)
-                return [
-                    finding('PHONE', { start, end: end + (matchAt(EXTENSION, text, end)?.[0].length ?? 0) }, reason),
-                ];
+            const extension = matchAt(EXTENSION, text, end)?.[0] ?? '';
+            if (!extension && matchAt(RUNS_ON, text, end)) continue;
+            // With only spaces to go by, a row of numbers must not be cut wherever it happens to fit.
+            const isCutFromRow = /^ \d+(?![\d:/.-])/.test(text.slice(end, end + 12)) && !/[(+.-]|^0\d{3}/.test(number);
+            if (isCutFromRow && !isCued) continue;
+            const isAmongPhones =
+                /^\d{10}$/.test(number) && NEAR_CUE.test(before(text, start, 120)) && isValidPhoneNumber(number, 'US');
+            const reason = reasonFor(number, isCued || isAmongPhones || matchAt(CUE_AFTER, text, end) !== null);
+            if (reason) return [finding('PHONE', { start, end: end + extension.length }, reason)];
         }
         return [];
     },

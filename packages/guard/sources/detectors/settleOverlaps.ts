@@ -33,7 +33,7 @@ function freeParts(text: string, found: Detection, taken: Uint8Array): Detection
         let end = at;
         if (start > found.start) while (start < end && !WORD_CHARACTER.test(text.charAt(start))) start++;
         if (end < found.end) while (start < end && !WORD_CHARACTER.test(text.charAt(end - 1))) end--;
-        if (start < end) parts.push({ ...found, start, end });
+        if (start < end) parts.push(end - start === found.end - found.start ? found : { ...found, start, end });
     }
     return parts;
 }
@@ -46,7 +46,9 @@ export function settleOverlaps(text: string, detections: Detection[]): Detection
     if (detections.length === 0) return [];
     const taken = new Uint8Array(text.length);
     for (const { 0: found, index } of text.matchAll(PLACEHOLDER)) taken.fill(1, index, index + found.length);
-    const ofType = (wanted: FindingType): Detection[] => joinSpans(detections.filter(({ type }) => type === wanted));
+    const types = new Set(detections.map(({ type }) => type));
+    const ofType = (wanted: FindingType): Detection[] =>
+        types.has(wanted) ? joinSpans(detections.filter(({ type }) => type === wanted)) : [];
 
     const settled = ofType('CONFIDENTIAL');
     for (const type of [...EXACT, ...GUESSED]) {

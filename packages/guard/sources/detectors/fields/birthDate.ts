@@ -9,7 +9,7 @@ export const birthDate: Field = {
     type: 'BIRTH_DATE',
     noun: 'a date of birth',
     label: labels`
-        d\.?o\.?b, d/o/b, date of birth, birth date, birth day, bday, born, geb\., geboren, geburts datum, geburtstag,
+        d\.?o\.?b, d/o/b, date of birth, birth date, birth day(?:'s)?, bday, (?<=[(,]\s?)b\., born, geb\., geboren, geburts datum, geburtstag,
         date de naissance, née?\(e\), née?s? le, fecha de nacimiento, nacid[oa]s?, naci[oóí], data di nascita,
         nat[oa] il, data de nascimento, nascid[oa], geboorte datum, data urodzenia`,
     value: regex('iy')`

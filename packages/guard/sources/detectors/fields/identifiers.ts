@@ -25,7 +25,7 @@ export const bankAccount: Field = {
     noun: 'a bank account',
     label: labels`
         (?:bank|checking|chequing|savings|current|deposit) (?:account|acct), account ${NUMBER}, acct, acc ${NUMBER}, a/c,
-        routing, aba, rtn, sort code, bsb, transit ${NUMBER}, clabe, konto(?:nummer| nr)?, bankleitzahl, blz, rib,
+        routing, aba, rtn, sort code, sort(?=:?\s\d\d-\d\d-\d\d), bsb, transit ${NUMBER}, clabe, konto(?:nummer| nr)?, bankleitzahl, blz, rib,
         numéro de compte, compte bancaire, número de cuenta, cuenta bancaria, conto corrente, rekening(?:nummer)?`,
     value: IDENTIFIER,
     accepts: hasDigits(6),
@@ -54,7 +54,8 @@ export const insuranceNumber: Field = {
     noun: 'an insurance number',
     label: labels`
         (?<!(?:national|social).)insurance, (?:member|subscriber|policy|beneficiary|insured|claim|insurer) ${NUMBER},
-        group (?:number|no\b|#), health (?:plan|card), medicare, medicaid, mbi, hicn, ehic, ohip,
+        group (?:number|no\b|#), health (?:plan|card), medicare, medicaid, aetna, cigna, humana, anthem, bcbs, bupa, tricare, blue (?:cross|shield),
+        united health(?:care)?, mbi, hicn, ehic, ohip,
         (?:kranken)?versicherten (?:nummer|nr), (?:kranken)?versicherungs (?:nummer|nr), kvnr, mutuelle, carte vitale,
         tarjeta sanitaria, póliza, tessera sanitaria`,
     value: IDENTIFIER,

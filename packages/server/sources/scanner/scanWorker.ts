@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import type { Detection } from '@gateway/guard';
 import { detect } from '@gateway/guard/detect';
 import { loadTagger } from '@gateway/guard/tagger';
@@ -18,9 +17,7 @@ setInterval(() => send({ kind: 'alive' }), HEARTBEAT_MS);
 
 const scheduler = new Scheduler();
 const wanted = new Set<number>();
-const loading = existsSync(TAGGER_DIR)
-    ? loadTagger(TAGGER_DIR)
-    : Promise.resolve({ tag: async () => [], isOrdinaryWord: () => false });
+const loading = loadTagger(TAGGER_DIR);
 
 async function scan(id: number, texts: readonly string[], background: boolean): Promise<Detection[][]> {
     const tagger = await loading;

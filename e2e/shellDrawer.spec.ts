@@ -20,7 +20,7 @@ test('the drawer links to what the role allows', async ({ app, page }) => {
     await app.expectAccessible();
 
     await app.open('/admin/policies');
-    await expect(page.getByText("You don't have access to this page")).toBeVisible();
+    await expect(page.getByRole('heading', { name: "You don't have access to this page" })).toBeVisible();
 });
 
 test('conversations are listed by last activity, found by a masked name, renamed and deleted', async ({
@@ -132,6 +132,27 @@ test('on a wide window the drawer stays open, and addresses, reload and Back wor
     await app.open('/admin/policies');
     await page.getByRole('button', { name: 'Back' }).click();
     await expect(page).toHaveURL('/app/admin');
+});
+
+test("on a phone's browser, Back closes the drawer, and then returns to the chat before", async ({ app, page }) => {
+    const me = await app.addSession();
+    const first = await me.chat('Plan the audit');
+    await me.chat('Draft the menu');
+    await app.open(`/chat/${first.conversationId}`);
+    const heading = page.getByRole('heading', { level: 1 });
+    await (await app.openDrawer()).getByRole('button', { name: 'Draft the menu', exact: true }).click();
+    await expect(app.drawer).toBeHidden();
+    await expect(heading).toHaveText('Draft the menu');
+
+    await app.openDrawer();
+    await page.goBack();
+    await expect(app.drawer).toBeHidden();
+    await expect(heading).toHaveText('Draft the menu');
+
+    await page.goBack();
+    await expect(page).toHaveURL(`/app/chat/${first.conversationId}`);
+    await expect(app.drawer).toBeHidden();
+    await expect(heading).toHaveText('Plan the audit');
 });
 
 test('starting without the gateway shows the masked copy, read-only, until it is back', async ({ app, page }) => {

@@ -15,6 +15,7 @@ import { App } from './App';
 
 jest.mock('expo-device', () => ({ isDevice: true, isRootedExperimentalAsync: jest.fn(async () => false) }));
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
+jest.mock('expo-notifications', () => ({ getPermissionsAsync: async () => ({ granted: false }) }));
 jest.mock('expo-crypto', () => {
     const crypto = require('node:crypto');
     return {

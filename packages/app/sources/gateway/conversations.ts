@@ -33,6 +33,8 @@ async function cachePage({ items, nextCursor }: Page<Conversation>, isFirst: boo
     const older = nextCursor ? others.filter(({ updatedAt }) => updatedAt < (items.at(-1)?.updatedAt ?? '')) : [];
     const masked = items.map((item) => ({ ...item, title: item.maskedTitle }));
     await maskedCache.write(LIST_KEY, [...newer, ...masked, ...older]);
+    const kept = new Set([...newer, ...older]);
+    for (const gone of others.filter((other) => !kept.has(other))) await maskedCache.remove(messagesCacheName(gone.id));
 }
 
 async function loadPage(search: string, cursor: string | undefined, signal: AbortSignal): Promise<Page<Conversation>> {

@@ -2,11 +2,13 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { dialogs } from '@/dialogs/dialogs';
 import { strings } from '@/strings';
+import { useUnloadGuard } from './useUnloadGuard';
 
 /** Asks before a screen with unsaved changes is left. Call the returned function before leaving after a save. */
 export function useDiscardGuard(hasChanges: boolean): () => void {
     const navigation = useNavigation();
     const isReleased = useRef(false);
+    useUnloadGuard(hasChanges);
 
     usePreventRemove(hasChanges, async ({ data }) => {
         const mayLeave =

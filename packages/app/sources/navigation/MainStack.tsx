@@ -2,6 +2,7 @@ import { createNativeStackNavigator, type NativeStackHeaderProps } from '@react-
 import type { ComponentType, ReactElement } from 'react';
 import { strings } from '@/strings';
 import { Header } from './Header';
+import { isDrawerOpen } from './openSection';
 import { ROUTE_NAMES, type RouteParams } from './routes';
 import { ScreenGate } from './ScreenGate';
 import { SCREENS } from './screens';
@@ -15,6 +16,13 @@ function renderHeader({ options, back }: NativeStackHeaderProps): ReactElement {
 export function MainStack(): ReactElement {
     return (
         <Stack.Navigator
+            UNSTABLE_router={(router) => ({
+                // A browser's Back reaches this stack first; while the drawer is open, it is meant for the drawer.
+                getStateForAction: (state, action, options) =>
+                    action.type === 'GO_BACK' && isDrawerOpen()
+                        ? null
+                        : router.getStateForAction(state, action, options),
+            })}
             screenOptions={{ header: renderHeader }}
             screenLayout={({ children }) => <ScreenGate>{children}</ScreenGate>}
         >

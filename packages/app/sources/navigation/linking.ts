@@ -7,6 +7,9 @@ export const linking: LinkingOptions<DrawerParams> = {
     prefixes: [],
     config: { path: 'app', screens: { Main: { screens } } },
 
+    // With no action for an address, the navigator rebuilds its stack from it, so Forward acts as Back does.
+    getActionFromState: () => undefined,
+
     // Puts a page's ancestors under it, so that Back works after a reload. An unknown address opens a new chat.
     getStateFromPath(path, options) {
         const route = getStateFromPath(path, options)?.routes[0]?.state?.routes.at(-1) ?? { name: 'Chat' };

@@ -9,13 +9,28 @@ export function stackRoutes(): { key?: string; name: string; params?: { conversa
     return navigationRef.getRootState()?.routes[0]?.state?.routes ?? [];
 }
 
+export function isDrawerOpen(): boolean {
+    const history = (navigationRef.getRootState()?.history ?? []) as { type: string }[];
+    return history.some(({ type }) => type === 'drawer');
+}
+
 /**
  * Goes to a route from anywhere, as the drawer does. A browser gains a history entry, so that Back returns to the
  * page before. A phone's stack starts afresh, so that Back leads up to the chat and then out of the app.
  */
 export function openSection<Name extends RouteName>(name: Name, params?: RouteParams[Name]): void {
     if (!navigationRef.isReady()) return;
-    navigationRef.dispatch(DrawerActions.closeDrawer());
+    if (isDrawerOpen()) {
+        navigationRef.dispatch(DrawerActions.closeDrawer());
+        // The open drawer is an entry in a browser's history. Leaving it and adding a page in one step would cancel out.
+        if (Platform.OS === 'web') {
+            const stopWaiting = navigationRef.addListener('state', () => {
+                stopWaiting();
+                setTimeout(openSection, 0, name, params);
+            });
+            return;
+        }
+    }
     const current = stackRoutes().at(-1);
     if (current?.name === name && JSON.stringify(current.params ?? {}) === JSON.stringify(params ?? {})) return;
     if (Platform.OS === 'web') {

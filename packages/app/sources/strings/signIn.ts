@@ -6,7 +6,7 @@ export const signIn = {
     domainRequired: "Enter your organisation's domain",
     continue: 'Continue with SSO',
     notSetUp: "Your organisation isn't set up",
-    demoNote: 'A sample organisation. You choose a role on the next page.',
+    demoNote: 'A sample organisation. You pick a role next.',
     expired: 'Your session has expired. Sign in again; anything you were typing is kept.',
     rooted: "This device can't be used",
     rootedHint:

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
-import { Modal, ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { layout, radius } from '@/theme/theme';
 import { SheetHeader, type SheetProps } from './SheetHeader';
+import { WebModal } from './WebModal';
 
 const PANEL_WIDTH = 520;
 
-/** A modal dialog that holds the focus: at the bottom of a narrow window, and in the middle of a wide one. */
+/** Sits at the bottom of a narrow window, and in the middle of a wide one. */
 export function Sheet({
     visible,
     title,
@@ -18,7 +19,7 @@ export function Sheet({
     const isCentred = useWindowDimensions().width > PANEL_WIDTH + 80;
     if (!visible) return null;
     return (
-        <Modal transparent aria-label={title} onRequestClose={onClose}>
+        <WebModal label={title} onClose={onClose}>
             <View style={[styles.stage, isCentred && styles.centredStage]}>
                 <View style={styles.backdrop} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
                 <View style={[styles.panel(background), isCentred && styles.centredPanel]}>
@@ -29,7 +30,7 @@ export function Sheet({
                     {footer ? <View style={styles.footer}>{footer}</View> : null}
                 </View>
             </View>
-        </Modal>
+        </WebModal>
     );
 }
 
@@ -43,6 +44,7 @@ const styles = StyleSheet.create((theme) => ({
         borderTopLeftRadius: radius.panel,
         borderTopRightRadius: radius.panel,
         overflow: 'hidden',
+        boxShadow: `0 0 0 1px ${theme.colors.divider}`,
         backgroundColor: theme.colors[background],
         _web: { _classNames: 'rising' },
     }),

@@ -67,5 +67,5 @@ const styles = StyleSheet.create((_theme, runtime) => ({
     brand: { alignItems: 'center', gap: 12 },
     form: { gap: 16 },
     // Its room is kept, so that the form doesn't jump when the gateway's answer arrives.
-    demo: { minHeight: 68, alignItems: 'center', gap: 8 },
+    demo: { minHeight: 48, alignItems: 'center', gap: 8 },
 }));

@@ -44,7 +44,7 @@ async function readFormat(name: string, bytes: Buffer): Promise<ExtractedText> {
     }
     if (start.startsWith('PK\x03\x04') || kind === 'office') return { text: readOffice(bytes) };
     if (kind === 'pdf') return readPdf(bytes);
-    if (kind === 'html') return { text: await readHtml(decodeText(bytes)) };
+    if (kind === 'html') return { text: readHtml(decodeText(bytes)) };
     if (kind === 'text' || !name.includes('.')) return { text: decodeText(bytes) };
     throw new Unreadable(`This type of file can't be read. ${SUPPORTED}`);
 }

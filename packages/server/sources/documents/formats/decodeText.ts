@@ -2,15 +2,16 @@ import { isUtf8 } from 'node:buffer';
 import iconv from 'iconv-lite';
 import { Unreadable } from '@/documents/extraction';
 
-/** Controls other than white space, escape and the end-of-file mark of DOS. */
-const BINARY = /[^\P{Cc}\t\n\v\f\r\u001a\u001b\u0085]/u;
+/** Control characters other than white space. */
+const BINARY = /[^\P{Cc}\t\n\v\f\r\u0085]/u;
+const DOS_END_MARK = /\cZ$/;
 /** UTF-8 read as Windows-1252, or a run of letters that no Western language has. */
 const GARBLED = /[ÃÂ][\u00a0-\u00bf]|â€|[À-ÿ]{5}|\uFFFD/;
 
 /** Text that was decoded wrongly would hide names from the scanner but not from a model, so doubt is a refusal. */
 export function decodeText(bytes: Buffer): string {
     const encoding = encodingOf(bytes);
-    const text = iconv.decode(bytes, encoding);
+    const text = iconv.decode(bytes, encoding).replace(DOS_END_MARK, '');
     if (BINARY.test(text) || (encoding === 'windows-1252' && GARBLED.test(text))) {
         throw new Unreadable("The file isn't text in UTF-8, UTF-16 or Windows-1252. Save it as UTF-8.");
     }

@@ -15,6 +15,8 @@ interface Annotation {
 
 /** A scanner's stamp or a page number is all the text that a scanned page has. */
 const STAMP_CHARS = 40;
+/** A name that is hyphenated over two lines would get past the scanner. */
+const BROKEN_WORD = /(?<=\p{L}\p{Ll})[-\u00ad\u2010]\n(?=\p{Ll})/gu;
 
 export async function readPdf(bytes: Buffer): Promise<ExtractedText> {
     const { getDocumentProxy, getResolvedPDFJS } = await import('unpdf');
@@ -55,7 +57,7 @@ async function pageText(page: Page): Promise<string> {
     const { items } = await page.getTextContent();
     const body = items.map((item) => ('str' in item ? item.str + (item.hasEOL ? '\n' : '') : '')).join('');
     const annotations: Annotation[] = await page.getAnnotations();
-    return [body, ...annotations.map(annotationText).filter(Boolean)].join('\n').trim();
+    return [body.replace(BROKEN_WORD, ''), ...annotations.map(annotationText).filter(Boolean)].join('\n').trim();
 }
 
 /** What was typed into a form, and comments. */

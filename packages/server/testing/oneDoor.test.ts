@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { ACTIONS, CATEGORIES } from '@gateway/contract';
 import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { ApiClient, readTurn } from './apiClient';
 import { startTestGateway, type TestGateway } from './testGateway';
 
@@ -73,11 +73,9 @@ beforeAll(async () => {
     const settings = { path, folders: { sales: [gateway.groups.Sales] } };
     const { id } = await gateway.admin.json('POST', '/connections', { type: 'local', name: 'Share', settings });
     await gateway.admin.json('PUT', '/access', { connections: { [id]: [gateway.groups.Sales] } });
-    await expect
-        .poll(async () => (await gateway.admin.items('/connections')).find((item) => item.id === id).docCount, {
-            timeout: 60_000,
-        })
-        .toBe(1);
+    const isSynced = async () =>
+        (await gateway.admin.items('/connections')).some((item) => item.id === id && item.docCount === 1);
+    await vi.waitUntil(isSynced, { timeout: 60_000, interval: 200 });
     const file = await user.upload('rules.txt', textFor('assistantFile'));
     const fields = { name: 'Travel', instructions: textFor('instructions'), fileIds: [file.id], connectionIds: [id] };
     assistantId = (await user.json('POST', '/assistants', fields)).id;

@@ -87,6 +87,12 @@ test('the never-flag list excuses a detection, but not a custom term', () => {
     expect(policy.findingsIn(text, [found(text, 'ADA Lane')]).map(({ type }) => type)).toEqual(['TERM']);
 });
 
+test('a custom term names a span that also reads as a name', () => {
+    const policy = policyOf({}, { IP: ['Larch'] });
+    const { marks } = markText('Larch', policy.findingsIn('Larch', [found('Larch', 'Larch')]), policy);
+    expect(marks).toMatchObject([{ type: 'TERM', categories: ['IP', 'PII'] }]);
+});
+
 test('JSON is marked by its decoded strings and stays JSON', () => {
     const view = jsonView('{"to": "J\\u0061ne \\"R\\"", "card": 4111111111111111, "big": 12345678901234567890}');
     const findings = [found(view.text, 'Jane "R"'), found(view.text, '4111111111111111', 'PCI', 'CARD')];

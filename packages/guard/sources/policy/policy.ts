@@ -39,7 +39,8 @@ export class Policy {
 
     /** The unexcused detections and the custom terms, which nothing excuses, in reading order. */
     findingsIn(text: string, detections: readonly Detection[]): Detection[] {
-        return withoutRepeats([...this.unexcused(text, detections), ...this.terms.find(text)]);
+        // Terms come first, so that one names a span that is also guessed to be something else.
+        return withoutRepeats([...this.terms.find(text), ...this.unexcused(text, detections)]);
     }
 }
 

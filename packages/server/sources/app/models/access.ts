@@ -7,14 +7,17 @@ import { grantWords } from '@/app/models/grantWords';
 import { modelDetail } from '@/app/models/modelDetail';
 import { notFound } from '@/gatewayError';
 import type { Services } from '@/services';
-import { models } from '@/storage/schema';
+import { connections, models } from '@/storage/schema';
 
 export async function accessGet({ db }: Services): Promise<Access> {
     return {
         models: (await db.select().from(models).orderBy(models.provider, models.displayName, models.id)).map(
             modelDetail,
         ),
-        connections: [],
+        connections: await db
+            .select({ id: connections.id, name: connections.name, allowedGroupIds: connections.allowedGroupIds })
+            .from(connections)
+            .orderBy(connections.name),
     };
 }
 
@@ -25,10 +28,10 @@ export async function accessUpdate(services: Services, actor: Actor, update: Acc
     const connectionNames = new Map(before.connections.map(({ id, name }) => [id, name]));
     const kinds = [
         { kind: 'Model', table: models, names: modelNames, wanted: update.models },
-        { kind: 'Connection', table: models, names: connectionNames, wanted: update.connections },
+        { kind: 'Connection', table: connections, names: connectionNames, wanted: update.connections },
     ];
 
-    const grants: { table: typeof models; id: string; groupIds: string[]; words: string }[] = [];
+    const grants: { table: typeof models | typeof connections; id: string; groupIds: string[]; words: string }[] = [];
     for (const { kind, table, names, wanted = {} } of kinds) {
         // In a fixed order, so that two admins' updates can't deadlock.
         for (const id of Object.keys(wanted).sort()) {

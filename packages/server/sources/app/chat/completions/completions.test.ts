@@ -42,7 +42,7 @@ test('lists models, and answers whole or streamed with the originals restored', 
 });
 
 test("runs the client's tools with restored arguments, and masks their definitions and results", async () => {
-    await gateway.setPolicy({}, { SECRET: ['Blue "Heron"', 'larch'] });
+    await gateway.setPolicy({}, { SECRET: ['Blue "Heron"', 'merger'] });
     gateway.provider.script = ({ body, prompt }) =>
         body.messages.at(-1).role === 'tool'
             ? { text: `Found ${JSON.parse(body.messages.at(-1).content).card}` }
@@ -54,7 +54,7 @@ test("runs the client's tools with restored arguments, and masks their definitio
     };
     const parameters = { type: 'object', properties: { about: { type: 'string', enum: ['Blue "Heron"'] } } };
     const tool = {
-        name: 'larch-search',
+        name: 'merger-search',
         description: 'Ask una@clinic.example',
         parameters,
         parse: JSON.parse,
@@ -67,7 +67,7 @@ test("runs the client's tools with restored arguments, and masks their definitio
     });
     expect(await runner.finalContent()).toBe('Found 4111111111111111');
     expect(received).toEqual([{ about: 'Blue "Heron"' }]);
-    expect(gateway.provider.received).not.toMatch(/Heron|larch|clinic|4111/);
+    expect(gateway.provider.received).not.toMatch(/Heron|merger|clinic|4111/);
 });
 
 test('restores a JSON reply as valid JSON', async () => {
@@ -80,19 +80,19 @@ test('restores a JSON reply as valid JSON', async () => {
 });
 
 test('rejects new text that is blocked or unconfirmed, and hides the same text in history', async () => {
-    await gateway.setPolicy({ PCI: 'block', IP: 'warn' }, { IP: ['larch'] });
+    await gateway.setPolicy({ PCI: 'block', IP: 'warn' }, { IP: ['merger'] });
     await expect(
         client.chat.completions.create(ask('Charge 4111 1111 1111 1111', { stream: true })),
     ).rejects.toMatchObject({ status: 400, code: 'blocked' });
-    await expect(client.chat.completions.create(ask('On larch'))).rejects.toMatchObject({
+    await expect(client.chat.completions.create(ask('On merger'))).rejects.toMatchObject({
         status: 400,
         code: 'confirmation_required',
     });
     expect(gateway.provider.calls).toEqual([]);
     const messages = [
-        { role: 'user', content: 'On larch, charge 4111 1111 1111 1111' },
+        { role: 'user', content: 'On merger, charge 4111 1111 1111 1111' },
         { role: 'assistant', content: 'No' },
-        { role: 'user', content: 'Just Larch' },
+        { role: 'user', content: 'Just the MERGER' },
     ];
     await client.chat.completions.create(
         { model: 'recorded', messages },
@@ -101,7 +101,7 @@ test('rejects new text that is blocked or unconfirmed, and hides the same text i
     expect(gateway.provider.calls[0].body.messages.slice(1).map(({ content }) => content)).toEqual([
         'On [TERM_1], charge [REDACTED]',
         'No',
-        'Just Larch',
+        'Just the MERGER',
     ]);
     expect(await audit()).toEqual(['blocked', 'override', 'prompt', 'warned']);
 });

@@ -3,6 +3,7 @@ import { LITERAL_RULES, RULES } from './detectors';
 import { wholeAddress } from './detectors/address';
 import { concernsPerson } from './detectors/health/concernsPerson';
 import { mentionsOf } from './detectors/mentions';
+import { wholeName } from './detectors/names/wholeName';
 import { type Pause, runRules } from './detectors/rule';
 import { settleOverlaps } from './detectors/settleOverlaps';
 import { tagged } from './detectors/tagged';
@@ -12,11 +13,16 @@ import type { Tagger } from './tagger/types';
 
 const isHealthTerm = ({ type }: Detection): boolean => type === 'CONDITION' || type === 'DRUG' || type === 'PROCEDURE';
 
+function completed(text: string, found: Detection, tagger: Tagger): Detection {
+    if (found.type === 'ADDRESS') return { ...found, ...wholeAddress(text, found) };
+    return found.type === 'PERSON' ? { ...found, ...wholeName(text, found, tagger) } : found;
+}
+
 async function detectIn(text: string, tagger: Tagger, pause: Pause): Promise<Detection[]> {
     const candidates = [...(await runRules(RULES, text, pause)), ...(await tagged(text, tagger, pause))];
     const settled = settleOverlaps(
         text,
-        candidates.map((one) => (one.type === 'ADDRESS' ? { ...one, ...wholeAddress(text, one) } : one)),
+        candidates.map((one) => completed(text, one, tagger)),
     );
     const others = settled.filter((one) => !isHealthTerm(one));
     const found = (await concernsPerson(text, settled.filter(isHealthTerm), others, pause)) ? settled : others;

@@ -45,7 +45,7 @@ export const address: Rule = {
 const UNIT = String.raw`(?:[Aa]pt|APT|[Aa]partment|[Ss]uite|SUITE|[Ss]te|[Ff]lat|FLAT|[Uu]nit|[Ff]loor|[Bb]ox|Bldg|Room)\.? #?[A-Z]?\d{1,5}[A-Za-z]?|#\d{1,5}[A-Z]?`;
 const PLACE = `${NAME}(?: (?:(?:upon|on|am|de|la|sur) )?${NAME}){0,2}`;
 const GAP = String.raw`\.?(?:,? {1,4}|,?[ \r]{0,2}\n[ ,]{0,8}|,)`;
-const LEADING = regex('u')`(?<![\p{L}\d.,:/-])(?:(?:${UNIT}),?\s|\d{1,5}[A-Za-z]? ){1,2}$`;
+const LEADING = regex('u')`(?<![\p{L}\d.,:/-])(?:(?:${UNIT}),?\s|\d{1,5}[A-Za-z]? |(?:the )?corner of ){1,2}$`;
 const LOWER_CASE_TOWN = String.raw`(?:\p{Ll}{3,20},? ){0,2}[a-z]{1,2}\d[a-z\d]? \d[a-z]{2}`;
 const TRAILING = regex('uy')`
     ${GAP}(?:${UNIT}|${LOWER_CASE_TOWN}
@@ -53,10 +53,14 @@ const TRAILING = regex('uy')`
     |\d{4,5}(?: [A-Z]{2})? ${NAME}
     )(?![\p{L}\d]|[/.:-]\d)`;
 
+const CROSS_STREET = regex('uy')`\.? (?:and|&) ${PLACE}(?<!\.)`;
+
 /** Takes in the house number and flat before a street, and the town and postcode after it. */
 export function wholeAddress(text: string, span: Span): Span {
     const start = span.start - (LEADING.exec(before(text, span.start, 30))?.[0].length ?? 0);
     let { end } = span;
+    if (/^(?:the )?corner of /.test(text.slice(start, start + 14)))
+        end += matchAt(CROSS_STREET, text, end)?.[0].length ?? 0;
     for (let parts = 0; parts < 4; parts++) end += matchAt(TRAILING, text, end)?.[0].length ?? 0;
     return { start, end };
 }

@@ -70,4 +70,5 @@ describe('names that their place gives away', () =>
         {"lastName": "«PERSON Brown»", "first_name":"«PERSON hope»", "plan": "gold"}
         surname,team⏎«PERSON Green»,Sales⏎«PERSON de Wit»,Legal
         first_name: str⏎last_name = row["last_name"]
+        Her maiden name is «PERSON Key», selon M. «PERSON Crow», and patient «PERSON J.B». saw «PERSON 山田»さん
         Thank you, Mr President`));

@@ -13,11 +13,11 @@ import { COLUMN_FIELDS } from './fields/columnFields';
 import { columns } from './fields/columns';
 import { bankAccount, governmentId, insuranceNumber, plainAccount, postcode, recordNumber } from './fields/identifiers';
 import { labelled } from './fields/labelled';
-import { clinicalShorthand, dosedDrug, statedTerm } from './health/healthTerms';
+import { clinicalShorthand, dosedDrug, injury, statedTerm } from './health/healthTerms';
 import { iban } from './iban';
 import { ipv4, ipv6 } from './ipAddress';
+import { honouredName, initials, introducedName, labelledName, titledName } from './names/statedName';
 import { nationalId, nhsNumber } from './nationalId';
-import { labelledName, titledName } from './personName';
 import { phone } from './phone';
 import type { Rule } from './rule';
 
@@ -27,7 +27,8 @@ const FIELDS = [birthDate, governmentId, bankAccount, plainAccount, recordNumber
 export const LITERAL_RULES: readonly Rule[] = [urlPassword, commandPassword, password, namedKey];
 
 export const RULES: readonly Rule[] = [
-    ...[email, spelledEmail, phone, address, titledName, labelledName, ipv4, ipv6],
+    ...[email, spelledEmail, phone, address, ipv4, ipv6],
+    ...[titledName, labelledName, introducedName, initials, honouredName],
     ...[card, cardCode, iban, nationalId, nhsNumber],
     ...[...FIELDS.map(labelled), dateBeforeItsLabel, columns([...FIELDS, ...COLUMN_FIELDS])],
     ...[
@@ -40,6 +41,6 @@ export const RULES: readonly Rule[] = [
         loginPair,
         randomToken,
     ],
-    ...[statedTerm, clinicalShorthand, dosedDrug],
+    ...[statedTerm, clinicalShorthand, injury, dosedDrug],
     confidential,
 ];

@@ -1,5 +1,6 @@
 import type { Detection } from '../detection';
 import type { Tagger, TagLabel } from '../tagger/types';
+import { isNamesake } from './names/isNamesake';
 import { finding, type Pause } from './rule';
 import { slicesOf } from './slices';
 
@@ -17,8 +18,10 @@ const REASONS: Record<TagLabel, string> = {
 export async function tagged(text: string, tagger: Tagger, pause: Pause): Promise<Detection[]> {
     const found: Detection[] = [];
     for (const slice of slicesOf(text, SLICE)) {
-        for (const span of slice.place(await tagger.tag(slice.text)))
-            found.push(finding(span.label, span, REASONS[span.label]));
+        for (const span of slice.place(await tagger.tag(slice.text))) {
+            if (span.label !== 'PERSON' || !isNamesake(text, span))
+                found.push(finding(span.label, span, REASONS[span.label]));
+        }
         await pause();
     }
     return found;

@@ -16,14 +16,28 @@ const TIME_WORDS = wordSet('in on by of since until till before after during nex
 
 const REACH = 24;
 
+function surroundingsOf(
+    text: string,
+    { start, end }: Span,
+): Record<'left' | 'right' | 'before' | 'after' | 'sign', string> {
+    const left = text.slice(Math.max(0, start - REACH), start);
+    const right = text.slice(end, end + REACH);
+    const [, previous = '', sign = ''] = /([\p{L}\d]+)([.,:])? +$/u.exec(left) ?? [];
+    const before = previous.toLowerCase();
+    const after = /^ +([\p{L}\d]+)/u.exec(right)?.[1]?.toLowerCase() ?? '';
+    return { left, right, before, after, sign };
+}
+
+/** Whether the word at `span` is greeted, addressed, or does what only people do. */
+export function actsAsPerson(text: string, span: Span): boolean {
+    const { before, after } = surroundingsOf(text, span);
+    return TITLES.has(before) || GREETINGS.has(before) || ADDRESSING.has(before) || NAME_VERBS.has(after);
+}
+
 /** Whether the ordinary word at `span` ("will", "grant") stands for a person here. */
 export function usedAsName(text: string, { start, end }: Span): boolean {
     const word = text.slice(start, end);
-    const left = text.slice(Math.max(0, start - REACH), start);
-    const right = text.slice(end, end + REACH);
-    const [, previous = '', sign] = /([\p{L}\d]+)([.,:])? +$/u.exec(left) ?? [];
-    const before = previous.toLowerCase();
-    const after = /^ +([\p{L}\d]+)/u.exec(right)?.[1]?.toLowerCase() ?? '';
+    const { left, right, before, after, sign } = surroundingsOf(text, { start, end });
     const isCapitalised = /^\p{Lu}\p{Ll}/u.test(word);
     const hasObject = DETERMINERS.has(after) || OBJECTS.has(after);
 

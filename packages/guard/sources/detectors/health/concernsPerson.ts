@@ -2,6 +2,7 @@ import type { Detection } from '../../detection';
 import { countUpTo } from '../../normalise/view';
 import { IN_COLUMN } from '../fields/columns';
 import { type Pause, regex } from '../rule';
+import { INJURY } from './healthTerms';
 
 const RELATIVE = `(?:wife|husband|partner|mother|father|mum|mom|dad|son|daughter|child|kid|baby|toddler|brother|sister|aunt|uncle|cousin|niece|nephew|grand\\w{2,8}|friend|boyfriend|girlfriend|colleague|coworker|boss|manager|neighbou?r|employee|client|customer|resident|student|tenant|patient|member|claimant|applicant)`;
 /** Names are replaced by this sign before the patterns run. */
@@ -17,7 +18,7 @@ const CASE_NOTE = regex('i')`
     |\b(?:the|this|our|my) patient(?:'s)? (?!(?:safety|portal|education|leaflet|information|population|experience|should|can|may|must)\b)
     |(?:^|[.!?\n] ?)patient (?:is|was|has|had|reports|denies|presents|presented|takes|complains|with|on|${NAMED})`;
 
-const SUBJECT = `(?:\\b(?:i|he|she|they(?= (?:take|suffer|were diag))|(?:my|our|his|her|their|your|the|this|an?) (?:\\w+ )?${RELATIVE}|${RELATIVE}(?= (?:has|is|was))|ich|er|sie|il|elle|je|ella|él)|${NAMED})`;
+const SUBJECT = `(?:\\b(?:i|he|she|they(?= (?:take|suffer|were diag))|(?:my|our|his|her|their|your|the|this|an?) (?:\\w+ )?${RELATIVE}|${RELATIVE}(?= (?:has|is|was))|(?:bed|bay|room) \\d{1,3}|ich|er|sie|il|elle|je|ella|él)|${NAMED})`;
 const HAS = `(?:(?:'ve|'s)(?: got| had)?|'m|have|has|had|got|am|is|was|are|take|takes|took|taking|uses?|using|needs?|gets?|started|starts|stopped|began|developed|caught|contracted|suffer\\w*|struggl\\w+|liv\\w+ with|battl\\w+|fighting|underwent|undergo\\w*|receiv\\w+|report\\w*|present\\w*|complain\\w*|recover\\w+|died|tested|feels?|experienc\\w+|manages|relapsed|survived|been|on|hat|habe|nimmt|leidet|souffre|prend|a|tiene|toma|padece)`;
 /** Someone has, takes or undergoes the term that follows. */
 const SOMEONE_HAS = regex(
@@ -84,7 +85,8 @@ export async function concernsPerson(
     pause: Pause,
 ): Promise<boolean> {
     if (terms.length === 0) return false;
-    if (CASE_NOTE.test(text) || terms.some(({ reason }) => reason.startsWith(IN_COLUMN))) return true;
+    if (CASE_NOTE.test(text) || terms.some(({ reason }) => reason === INJURY || reason.startsWith(IN_COLUMN)))
+        return true;
     if (others.some(({ category, type }) => category === 'PHI' || type === 'BIRTH_DATE')) return true;
     const names = others.filter(({ type }) => type === 'PERSON');
     const nameEnds = names.map(({ end }) => end);

@@ -51,3 +51,12 @@ export const dosedDrug: Rule = {
         return isOrdinary ? [] : [finding('DRUG', spanOf(match), 'A name followed by a dose')];
     },
 };
+
+export const INJURY = "Someone's injury";
+
+export const injury: Rule = {
+    pattern: regex('gi')`
+        \b(?:broke|broken|sprained|fractured|dislocated|tore|twisted) (?:my|his|her) (?:left |right )?
+        (?:ankle|arm|leg|wrist|hip|knee|foot|hand|back|neck|shoulder|elbow|ribs?|finger|toe|collarbone|jaw|nose|acl)\b`,
+    read: (match) => [finding('CONDITION', spanOf(match), INJURY)],
+};

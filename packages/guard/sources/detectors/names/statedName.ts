@@ -1,6 +1,6 @@
-import { ORDINARY_NAME_WORDS, PARTICLES } from '../terms/nameWords';
-import { labels } from './fields/field';
-import { finding, type Rule, regex, tailOf } from './rule';
+import { ORDINARY_NAME_WORDS, PARTICLES } from '../../terms/nameWords';
+import { labels } from '../fields/field';
+import { finding, type Rule, regex, tailOf } from '../rule';
 
 const WORD = String.raw`\p{Lu}[\p{L}'-]{0,30}\p{L}`;
 const PARTICLE = `(?:${[...PARTICLES].filter((word) => word.length > 1).join('|')})`;
@@ -12,7 +12,7 @@ const OFFICES =
 /** The word after a form of address is a name, however ordinary it looks: "Mr Page", "Frau Klein". */
 export const titledName: Rule = {
     pattern: regex('gu')`
-        (?<![\p{L}\d]|\p{Lu}\p{Ll}{1,20} (?=Dr))(?:Mr|Mrs|Ms|Mx|Dr|Prof|(?<!(?:[Dd]ie|[Dd]er|[Ee]iner?|[Jj]ede|[a-z]{3}en?) )Frau|Herrn?|Mme|Mlle|Sra?|Srta|Dra)\.?[ ]
+        (?<![\p{L}\d]|\p{Lu}\p{Ll}{1,20} (?=Dr))(?:Mr|Mrs|Ms|Mx|Dr|Prof|(?<!(?:[Dd]ie|[Dd]er|[Ee]iner?|[Jj]ede|[a-z]{3}en?) )Frau|Herrn?|(?<=[\p{Ll},] )MM?(?=\.)|Mme|Mlle|Sra?|Sres|Srta|Dra)\.?[ ]
         ((?:\p{Lu}\. ?){0,3}(?:${PARTICLE} ){0,2}${WORD})`,
     read(match) {
         const name = match[1] as string;
@@ -37,4 +37,30 @@ export const labelledName: Rule = {
         const isProse = name.split(' ').filter((word) => ORDINARY_NAME_WORDS.has(word)).length > 1;
         return isCode || isProse ? [] : [finding('PERSON', tailOf(match, name), 'Labelled as a name')];
     },
+};
+
+export const introducedName: Rule = {
+    pattern: regex('gu')`
+        \b(?:(?:[Mm]y|[Hh]is|[Hh]er) (?:(?:full|first|last|maiden|middle) )?(?:sur)?name(?: is| was|'s)
+        |[Ii]ch heiße|[Mm]ein Name ist|[Jj]e m'appelle|[Mm]e llamo|[Mm]i nombre es|[Mm]i chiamo)[ ]
+        (?!(?:Mrs?|Ms|Dr|Prof)\b)(${WORD}(?: (?:${PARTICLE} ){0,2}${WORD}){0,2})`,
+    read: (match) => [finding('PERSON', tailOf(match, match[1] as string), 'Introduced as a name')],
+};
+
+const PERSON_NOUN =
+    '(?:[Pp]atient|[Pp]t|[Cc]lient|[Ww]itness|[Aa]pplicant|témoin|requérante?|testigo|demandante|Zeuge|Zeugin)';
+
+/** Notes and judgments name people by their initials, which still tell them apart to anyone who knows the case. */
+export const initials: Rule = {
+    pattern: regex('gu')`
+        \b(?:(?:Mrs?|Ms|Mme|Mlle|M(?=\.)|Sra?|Herrn?|Frau)\.?|${PERSON_NOUN},?)[ ]
+        (\p{Lu}(?:\.-?\p{Lu}){0,2})(?=\.(?!\p{L}))`,
+    read: (match) => [finding('PERSON', tailOf(match, match[1] as string), "A person's initials")],
+};
+
+/** Chinese, Japanese and Korean have no capitals, but put a form of address after a name. */
+export const honouredName: Rule = {
+    hint: /さん|様|氏|先生|女士|小姐|씨|님/,
+    pattern: /\p{sc=Han}{2,4}(?=さん|様|氏(?!名)|先生|女士|小姐)|(?<!\p{L})\p{sc=Hangul}{3}(?= ?[씨님])/gu,
+    read: (match) => [finding('PERSON', tailOf(match, match[0]), 'Stands before a form of address')],
 };

@@ -1,4 +1,4 @@
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { paragraph, sampleDocx } from '../../testing/sampleOffice';
 import { ChildPool, type ChildPoolOptions } from './childPool';
 
@@ -31,7 +31,18 @@ test('jobs take turns, and a cancelled one gives up its place', async () => {
 });
 
 test('a job that outlasts its time fails', async () => {
-    await expect(poolWith({ jobMs: 1 }).run(note('one'))).rejects.toMatchObject({ code: 'timeout' });
+    const pool = poolWith({});
+    await pool.run(note('one'));
+    vi.useFakeTimers({ toFake: ['setTimeout'] });
+    onTestFinished(() => void vi.useRealTimers());
+    const job = pool.run(note('two'));
+    await new Promise((resolve) => process.nextTick(resolve));
+    vi.advanceTimersByTime(30_000);
+    await expect(job).rejects.toMatchObject({ code: 'timeout' });
+});
+
+test("a process that can't start is told apart from a job that ends it", async () => {
+    await expect(poolWith({ worker: 'absentWorker' }).run(note('one'))).rejects.toMatchObject({ code: 'unstarted' });
 });
 
 test('a job that outgrows its memory fails, and the next gets a new process', async () => {

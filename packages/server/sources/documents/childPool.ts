@@ -1,5 +1,6 @@
 import { type ChildProcess, fork } from 'node:child_process';
 import { constants, setPriority } from 'node:os';
+import { STARTED } from '@/documents/serveParent';
 import { workerEntry } from '@/paths';
 
 export interface ChildPoolOptions {
@@ -12,9 +13,9 @@ export interface ChildPoolOptions {
     memoryMb: number;
 }
 
-/** The process ran out of time, or ended: most likely at its memory cap. */
+/** The process ran out of time, ended (most likely at its memory cap), or never started, which is no job's fault. */
 export class ChildFailure extends Error {
-    constructor(readonly code: 'timeout' | 'ended') {
+    constructor(readonly code: 'timeout' | 'ended' | 'unstarted') {
         super(`A worker process failed: ${code}`);
     }
 }
@@ -33,8 +34,9 @@ export class ChildPool<Request extends object, Reply> {
         await this.takeTurn(signal);
         try {
             signal?.throwIfAborted();
-            if (this.isClosed) throw new ChildFailure('ended');
-            return await this.ask(this.takeIdle() ?? this.start(), request);
+            if (this.isClosed) throw new ChildFailure('unstarted');
+            const idle = this.takeIdle();
+            return await this.ask(idle ?? this.start(), request, idle !== undefined);
         } finally {
             const [next] = this.waiting;
             if (next) next();
@@ -65,8 +67,9 @@ export class ChildPool<Request extends object, Reply> {
         });
     }
 
-    private ask(child: ChildProcess, request: Request): Promise<Reply> {
+    private ask(child: ChildProcess, request: Request, wasRunning: boolean): Promise<Reply> {
         return new Promise((resolve, reject) => {
+            let hasStarted = wasRunning;
             const settle = (): void => {
                 clearTimeout(timer);
                 child.off('message', onReply).off('exit', onEnd).off('error', onEnd);
@@ -74,10 +77,12 @@ export class ChildPool<Request extends object, Reply> {
             const fail = (code: ChildFailure['code']): void => {
                 settle();
                 this.end(child);
-                reject(new ChildFailure(code));
+                reject(new ChildFailure(hasStarted ? code : 'unstarted'));
             };
             const onEnd = (): void => fail('ended');
             const onReply = (reply: unknown): void => {
+                hasStarted = true;
+                if (reply === STARTED) return;
                 settle();
                 this.idle.set(child, setTimeout(() => this.end(child), this.options.idleMs).unref());
                 resolve(reply as Reply);

@@ -2,6 +2,7 @@ import { LIMITS } from '@gateway/contract';
 import { ChildFailure, ChildPool } from '@/documents/childPool';
 import { type Extraction, TOO_LARGE } from '@/documents/extraction';
 import type { NamedBytes } from '@/documents/readDocument';
+import { GatewayError } from '@/gatewayError';
 import { perInstance, type Services } from '@/services';
 
 type Purpose = 'upload' | 'sync';
@@ -37,7 +38,11 @@ export async function extractText(
         return await poolsOf(services)[purpose].run(file, signal);
     } catch (error) {
         signal.throwIfAborted();
-        if (error instanceof ChildFailure) return { error: FAILURES[error.code] };
-        throw error;
+        if (!(error instanceof ChildFailure)) throw error;
+        if (error.code !== 'unstarted') return { error: FAILURES[error.code] };
+        services.log.error({ err: error }, "The process that reads files didn't start");
+        throw new GatewayError(503, 'reader_unavailable', "Files can't be read just now. Try again in a moment.", {
+            retryAfterSeconds: 5,
+        });
     }
 }

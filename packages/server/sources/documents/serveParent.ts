@@ -1,5 +1,7 @@
 import { Worker } from 'node:worker_threads';
 
+export const STARTED = 'started';
+
 /**
  * The heap limit doesn't cover buffers, and a busy main thread runs no timers, so a thread of its own
  * ends the process when it outgrows its cap or its parent has died.
@@ -18,4 +20,5 @@ export function serveParent<Request, Reply>(answer: (request: Request) => Promis
     // Ctrl-C reaches the whole process group; the parent decides when this one ends.
     for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => undefined);
     process.on('message', async (request) => process.send?.(await answer(request as Request)));
+    process.send?.(STARTED);
 }

@@ -1,12 +1,12 @@
 import type { Connection, ConnectionUpdate } from '@gateway/contract';
-import { and, eq, ne, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, ne, sql } from 'drizzle-orm';
 import { auditChange } from '@/app/audit/auditWrites';
 import type { Actor } from '@/app/identity/actor';
 import { connectionGet } from '@/app/knowledge/connectionsList';
 import { syncsQueue } from '@/app/knowledge/sync/syncJobs';
 import { GatewayError } from '@/gatewayError';
 import type { Services } from '@/services';
-import { assistants, connections } from '@/storage/schema';
+import { assistants, connections, documents } from '@/storage/schema';
 
 const SYNC_NOW = { status: 'syncing', syncDueAt: sql`now()`, listedAt: null } as const;
 const DISABLE = { status: 'disabled', leaseId: null, leaseEndsAt: null } as const;
@@ -37,8 +37,14 @@ export async function connectionUpdate(
     return connectionGet(services, actor, id);
 }
 
-/** Lists the whole source again, now or right after the sync that is running. */
+/** Lists the whole source again and retries what was unreadable, now or right after the sync that is running. */
 export async function connectionSyncNow(services: Services, actor: Actor, id: string): Promise<Connection> {
+    const isUnreadable = and(
+        eq(documents.connectionId, id),
+        isNotNull(documents.problem),
+        eq(documents.passageCount, 0),
+    );
+    await services.db.update(documents).set({ version: null }).where(isUnreadable);
     await services.db
         .update(connections)
         .set(SYNC_NOW)

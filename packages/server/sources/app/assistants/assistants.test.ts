@@ -120,6 +120,12 @@ describe('assistants', () => {
         expect(citedTitles(turn)).toEqual(['travel.pdf']);
         expect(gateway.provider.received).toMatch(/Escalate to \[EMAIL_1\].*180 euros/);
         expect((await user.json('GET', `/files/${file.id}`)).status).toBe('ready');
+        expect(citedTitles(await user.chat('Summarise the file', { assistantId: assistant.id }))).toEqual([
+            'travel.pdf',
+        ]);
+        expect((await user.chat('Who wrote Hamlet?', { assistantId: assistant.id })).last.notice.code).toBe(
+            'no_results',
+        );
 
         await user.json('DELETE', `/assistants/${assistant.id}`);
         expect(await statusOf(user, 'GET', `/files/${file.id}`)).toBe(404);

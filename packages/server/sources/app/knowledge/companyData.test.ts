@@ -2,6 +2,7 @@ import { rmSync, symlinkSync } from 'node:fs';
 import { join } from 'node:path';
 import { eq, sql } from 'drizzle-orm';
 import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
+import { passagesNearest } from '@/app/knowledge/passagesNearest';
 import { syncsQueue } from '@/app/knowledge/sync/syncJobs';
 import { SAMPLE_CONNECTION_ID } from '@/demo/sampleDocuments';
 import { assistants, connections, documents, passages } from '@/storage/schema';
@@ -220,4 +221,34 @@ test('a scheduled sync of Microsoft 365 moves rights without reading again, and 
         docCount: 0,
     });
     expect(await gateway.services.db.$count(passages)).toBe(0);
+});
+
+test.each([
+    ['few', 1],
+    ['many', 10_000],
+])('rights are applied before the top 20 for a user who may read %s passages', async (_, passageCount) => {
+    const { db } = gateway.services;
+    const { Sales, Finance } = gateway.groups;
+    const { id: connectionId } = await share({});
+    const at = (angle: number) => Array.from({ length: 384 }, (_, n) => [Math.cos(angle), Math.sin(angle)][n] ?? 0);
+    const add = async (group: string, count: number, from: number) => {
+        const document = { id: crypto.randomUUID(), title: Buffer.of(0), modifiedAt: new Date() };
+        await db.insert(documents).values({ ...document, connectionId, aclGroupIds: [group], passageCount });
+        const rows = Array.from({ length: count }, (_, n) => ({
+            id: crypto.randomUUID(),
+            documentId: document.id,
+            embedding: at(from + n / count / 2),
+            content: Buffer.of(0),
+        }));
+        await db.insert(passages).values(rows);
+        return rows.map(({ id }) => id);
+    };
+    await add(Finance, 300, 0);
+    const readable = await add(Sales, 30, 1);
+    const hits = await passagesNearest(
+        db,
+        { groupIds: [Sales], connectionIds: [connectionId], fileIds: [] },
+        Float32Array.from(at(0)),
+    );
+    expect(hits.map(({ id }) => id)).toEqual(readable.slice(0, 20));
 });

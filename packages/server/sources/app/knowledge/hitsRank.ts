@@ -1,6 +1,6 @@
-const PASSED_TO_MODEL = 6;
-const RELEVANCE_FLOOR = 0.2;
-const SHARE_OF_BEST = 0.7;
+export const PASSED_TO_MODEL = 6;
+const RELEVANCE_FLOOR = 0.25;
+const SHARE_OF_BEST = 0.75;
 const DAY_MS = 86_400_000;
 
 /**

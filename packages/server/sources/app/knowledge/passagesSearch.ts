@@ -4,10 +4,10 @@ import { and, eq, inArray } from 'drizzle-orm';
 import type { TurnAssistant } from '@/app/assistants/assistantForTurn';
 import { filesAwaitIndexed } from '@/app/files/filesIndex';
 import type { Actor } from '@/app/identity/actor';
-import { hitsRank } from '@/app/knowledge/hitsRank';
+import { hitsRank, PASSED_TO_MODEL } from '@/app/knowledge/hitsRank';
 import type { PassageContent } from '@/app/knowledge/passagesCut';
-import { passagesNearest } from '@/app/knowledge/passagesNearest';
-import { isInScope, isSearchableConnection, type SearchScope } from '@/app/knowledge/readRights';
+import { type Hit, passagesNearest } from '@/app/knowledge/passagesNearest';
+import { isSearchableConnection, type SearchScope } from '@/app/knowledge/readRights';
 import { embedQuestion } from '@/embedding/embed';
 import { SearchUnavailable } from '@/embedding/searchUnavailable';
 import type { Services } from '@/services';
@@ -33,6 +33,11 @@ export interface SearchResult {
     notice?: Notice;
 }
 
+type SealedHit = Hit & { documentId: string; title: Buffer; content: Buffer; modifiedAt: Date };
+
+/** "Summarise the file" is near no passage in meaning, and yet is a question about an assistant's files. */
+const ABOUT_THE_FILES = /\b(files?|documents?|pdfs?|attach\w+|summar\w+|overview)\b/i;
+
 const NO_CONNECTIONS: Notice = { code: 'no_connections', message: 'Company search needs an admin-connected source' };
 const NO_RESULTS: Notice = { code: 'no_results', message: 'Nothing relevant was found in the documents you may read' };
 const STILL_INDEXING: Notice = {
@@ -47,7 +52,7 @@ export async function passagesSearch(services: Services, actor: Actor, request: 
     try {
         const vector = await embedQuestion(services, request.question, request.signal);
         const areFilesIndexed = await filesAwaitIndexed(services, scope.fileIds, request.signal);
-        const found = await bestPassages(services, scope, vector);
+        const found = await bestPassages(services, scope, request.question, vector);
         if (!areFilesIndexed) return { passages: found, notice: STILL_INDEXING };
         return found.length > 0 ? { passages: found } : { passages: [], notice: NO_RESULTS };
     } catch (error) {
@@ -71,20 +76,33 @@ async function scopeOf(
 }
 
 async function bestPassages(
-    { db, cipher }: Services,
+    services: Services,
     scope: SearchScope,
+    question: string,
     vector: Float32Array,
 ): Promise<FoundPassage[]> {
-    const relevanceOf = new Map((await passagesNearest(db, scope, vector)).map((hit) => [hit.id, hit.relevance]));
+    let best = hitsRank(await hitsOf(services, scope, vector), new Date());
+    if (best.length === 0 && scope.fileIds.length > 0 && ABOUT_THE_FILES.test(question)) {
+        best = (await hitsOf(services, { ...scope, connectionIds: [] }, vector)).slice(0, PASSED_TO_MODEL);
+    }
+    return best.map(({ id, documentId, title, content }) => {
+        const { text, detections } = services.cipher.open<PassageContent>(content, `passages.content:${id}`);
+        return { id, title: services.cipher.open(title, `documents.title:${documentId}`), text, detections };
+    });
+}
+
+async function hitsOf({ db }: Services, scope: SearchScope, vector: Float32Array): Promise<SealedHit[]> {
+    const nearest = await passagesNearest(db, scope, vector);
     const { id: documentId, title, modifiedAt } = documents;
     const rows = await db
         .select({ id: passages.id, content: passages.content, documentId, title, modifiedAt })
         .from(passages)
         .innerJoin(documents, eq(documentId, passages.documentId))
-        .where(and(inArray(passages.id, [...relevanceOf.keys()]), isInScope(scope)));
-    const hits = rows.map((row) => ({ ...row, relevance: relevanceOf.get(row.id) ?? 0 }));
-    return hitsRank(hits, new Date()).map((hit) => {
-        const { text, detections } = cipher.open<PassageContent>(hit.content, `passages.content:${hit.id}`);
-        return { id: hit.id, title: cipher.open(hit.title, `documents.title:${hit.documentId}`), text, detections };
-    });
+        .where(
+            inArray(
+                passages.id,
+                nearest.map(({ id }) => id),
+            ),
+        );
+    return nearest.flatMap((hit) => rows.filter(({ id }) => id === hit.id).map((row) => ({ ...row, ...hit })));
 }

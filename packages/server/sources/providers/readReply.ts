@@ -37,7 +37,7 @@ export async function* readReply(adapter: Adapter, body: AsyncIterable<Uint8Arra
     if (!failure && !reply.ended) parser.feed('\n\n');
 
     if (/^error:|"error" ?:/.test(stray)) failure ??= streamFailure(stray);
-    if (stray && !isEventStream)
+    if (!isEventStream && /^\s*[<{[]/.test(stray))
         failure ??= new ProviderError("The provider didn't answer with an event stream; check the address", false);
     if (!failure && reply.reason) {
         yield [...reply.events, { type: 'finish', reason: reply.reason, usage: reply.usage }];

@@ -17,7 +17,7 @@ export async function accessGet({ db }: Services): Promise<Access> {
         connections: await db
             .select({ id: connections.id, name: connections.name, allowedGroupIds: connections.allowedGroupIds })
             .from(connections)
-            .orderBy(connections.name),
+            .orderBy(connections.name, connections.id),
     };
 }
 

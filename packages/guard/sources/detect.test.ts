@@ -36,7 +36,7 @@ test('a name in a confidential block stays a finding of its own', async () => {
 
 test('a name is found whole wherever a slice of a long text ends', async () => {
     for (let at = 3_980; at <= 4_004; at += 3) {
-        const text = `${'The plan is on time. '.repeat(200).slice(0, at - 14)} Please email Greta Lindqvist today. ${'All is well. '.repeat(40)}`;
+        const text = `${'The plan is on time. '.repeat(188).padEnd(at - 14)} Please email Greta Lindqvist today. ${'All is well. '.repeat(40)}`;
         expect(await valuesIn(text)).toEqual(['Greta Lindqvist']);
     }
 });

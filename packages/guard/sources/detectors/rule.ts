@@ -31,6 +31,11 @@ export function finding(type: FindingType, { start, end }: Span, reason: string)
     return { category: CATEGORIES[type] ?? 'PII', type, start, end, reason };
 }
 
+/** A copy of `found` at another place. A long text can hold a million, and spreading makes larger objects. */
+export function movedTo({ category, type, reason }: Detection, { start, end }: Span): Detection {
+    return { category, type, start, end, reason };
+}
+
 export const spanOf = (match: RegExpExecArray): Span => ({ start: match.index, end: match.index + match[0].length });
 
 /** The span of `value`, which ends the match. */

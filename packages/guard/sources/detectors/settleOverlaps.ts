@@ -1,6 +1,7 @@
 import type { FindingType } from '@gateway/contract';
 import type { Detection } from '../detection';
 import { byPosition, joinSpans } from '../terms/spans';
+import { movedTo, type Pause } from './rule';
 
 /** From the surest reading of a stretch of text to the least sure. */
 const EXACT: FindingType[] = [
@@ -33,7 +34,7 @@ function freeParts(text: string, found: Detection, taken: Uint8Array): Detection
         let end = at;
         if (start > found.start) while (start < end && !WORD_CHARACTER.test(text.charAt(start))) start++;
         if (end < found.end) while (start < end && !WORD_CHARACTER.test(text.charAt(end - 1))) end--;
-        if (start < end) parts.push(end - start === found.end - found.start ? found : { ...found, start, end });
+        if (start < end) parts.push(end - start === found.end - found.start ? found : movedTo(found, { start, end }));
     }
     return parts;
 }
@@ -42,7 +43,7 @@ function freeParts(text: string, found: Detection, taken: Uint8Array): Detection
 const PLACEHOLDER = /\[(?:[A-Z]+(?:_[A-Z]+)?_\d{1,9}|REDACTED)\]/g;
 
 /** Gives each character its surest reading, and sorts the result. A confidential block leaves its contents alone. */
-export function settleOverlaps(text: string, detections: Detection[]): Detection[] {
+export async function settleOverlaps(text: string, detections: Detection[], pause: Pause): Promise<Detection[]> {
     if (detections.length === 0) return [];
     const taken = new Uint8Array(text.length);
     for (const { 0: found, index } of text.matchAll(PLACEHOLDER)) taken.fill(1, index, index + found.length);
@@ -58,6 +59,7 @@ export function settleOverlaps(text: string, detections: Detection[]): Detection
             for (const part of isGuessed || parts.length === 0 ? parts : [found]) settled.push(part);
             taken.fill(1, found.start, found.end);
         }
+        if (types.has(type)) await pause();
     }
     return settled.sort(byPosition);
 }

@@ -1,6 +1,8 @@
 import type { Detection } from '../detection';
+import type { Span } from '../normalise/view';
 import type { Tagger, TagLabel } from '../tagger/types';
 import { isNamesake } from './names/isNamesake';
+import { separateNames } from './names/separateNames';
 import { finding, type Pause } from './rule';
 import { slicesOf } from './slices';
 
@@ -14,13 +16,16 @@ const REASONS: Record<TagLabel, string> = {
     PROCEDURE: "A procedure, in a text about a person's health",
 };
 
+const namesIn = (text: string, span: Span, tagger: Tagger): Span[] =>
+    separateNames(text, span, tagger).filter((name) => !isNamesake(text, name));
+
 /** What the statistical model finds in normalised `text`. */
 export async function tagged(text: string, tagger: Tagger, pause: Pause): Promise<Detection[]> {
     const found: Detection[] = [];
     for (const slice of slicesOf(text, SLICE)) {
         for (const span of slice.place(await tagger.tag(slice.text))) {
-            if (span.label !== 'PERSON' || !isNamesake(text, span))
-                found.push(finding(span.label, span, REASONS[span.label]));
+            const spans = span.label === 'PERSON' ? namesIn(text, span, tagger) : [span];
+            for (const one of spans) found.push(finding(span.label, one, REASONS[span.label]));
         }
         await pause();
     }

@@ -21,6 +21,7 @@ function decodeBackslash(found: string, text: string, at: number): string {
 }
 
 function decodePercent(found: string): string {
+    if (found.length === 3) return String.fromCharCode(Number.parseInt(found.slice(1), 16));
     return new URLSearchParams(`v=${found.replace(/^%25(?=.)/, '%')}`).get('v') ?? found;
 }
 

@@ -17,18 +17,24 @@ export function rewrite(source: View, pattern: RegExp, replace: (found: string, 
     const starts: number[] = [];
     const ends: number[] = [];
     const sourceEnds: number[] = [];
-    let shift = 0;
-    const text = source.text.replace(pattern, (found: string, at: number) => {
+    // Joined as it goes: `String.replace` would hold millions of matches at once.
+    const blocks: string[] = [];
+    const pieces: string[] = [];
+    let [copied, shift] = [0, 0];
+    for (const { 0: found, index: at } of source.text.matchAll(pattern)) {
         const replacement = replace(found, at);
-        if (replacement !== found && (found.length !== 1 || replacement.length !== 1)) {
+        if (replacement === found) continue;
+        if (found.length !== 1 || replacement.length !== 1) {
             starts.push(at + shift);
             ends.push(at + shift + replacement.length);
             sourceEnds.push(at + found.length);
             shift += replacement.length - found.length;
         }
-        return replacement;
-    });
-    if (text === source.text) return source;
+        if (pieces.push(source.text.slice(copied, at), replacement) > 8_000) blocks.push(pieces.splice(0).join(''));
+        copied = at + found.length;
+    }
+    if (copied === 0) return source;
+    const text = [...blocks, ...pieces, source.text.slice(copied)].join('');
 
     const afterEdit = (edit: number, at: number): number => (sourceEnds[edit] ?? 0) + at - (ends[edit] ?? 0);
     const originOf = (at: number): Span => {

@@ -1,9 +1,23 @@
 import type { Span } from '../normalise/view';
 import { type Token, tokenFrom, tokensOf, UNSPACED_SCRIPT } from './tokens';
 
+/** Most nodes have one child, which they hold themselves: a map for each would take five times the memory. */
 interface Node<Value> {
-    next?: Map<string, Node<Value>>;
-    values?: Value[];
+    key: string;
+    next: Node<Value> | Map<string, Node<Value>> | undefined;
+    values: Value[] | undefined;
+}
+
+function childOf<Value>({ next }: Node<Value>, key: string): Node<Value> | undefined {
+    if (next instanceof Map) return next.get(key);
+    return next?.key === key ? next : undefined;
+}
+
+function addChild<Value>(node: Node<Value>, key: string): Node<Value> {
+    const child = { key, next: undefined, values: undefined };
+    if (node.next && !(node.next instanceof Map)) node.next = new Map([[node.next.key, node.next]]);
+    node.next = node.next ? node.next.set(key, child) : child;
+    return child;
 }
 
 export interface PhraseMatch<Value> extends Span {
@@ -32,7 +46,7 @@ function keyOf(token: Token, previous: Token | undefined): string {
 
 /** A trie over words: the time to search a text doesn't depend on how many phrases there are. */
 export class PhraseIndex<Value> {
-    private readonly root: Node<Value> = {};
+    private readonly root: Node<Value> = { key: '', next: undefined, values: undefined };
 
     get isEmpty(): boolean {
         return !this.root.next;
@@ -58,7 +72,7 @@ export class PhraseIndex<Value> {
         const matches: PhraseMatch<Value>[] = [];
         const reached = new Map<Value, number>();
         for (let token = tokenFrom(text, 0); token; token = tokenFrom(text, token.end)) {
-            const node = this.root.next?.get(token.folded);
+            const node = childOf(this.root, token.folded);
             if (!node) continue;
             const ends = new Map<Value, number>();
             this.follow(text, node, token, ends);
@@ -76,7 +90,7 @@ export class PhraseIndex<Value> {
         const next = node.next && tokenFrom(text, token.end);
         if (!next) return;
         for (const candidate of next.isWord ? [next] : [next, joinedWord(text, token)]) {
-            const child = candidate && node.next?.get(keyOf(candidate, token));
+            const child = candidate && childOf(node, keyOf(candidate, token));
             if (child) this.follow(text, child, candidate, ends);
         }
     }
@@ -84,13 +98,7 @@ export class PhraseIndex<Value> {
     private insert(keys: string[], value: Value): void {
         if (keys.length === 0) return;
         let node = this.root;
-        for (const key of keys) {
-            node.next ??= new Map();
-            const child = node.next.get(key) ?? {};
-            node.next.set(key, child);
-            node = child;
-        }
-        node.values ??= [];
-        if (!node.values.includes(value)) node.values.push(value);
+        for (const key of keys) node = childOf(node, key) ?? addChild(node, key);
+        if (!node.values?.includes(value)) node.values = node.values?.concat([value]) ?? [value];
     }
 }

@@ -20,9 +20,9 @@ export function joinSpans<Item extends Span>(spans: Item[], bridges: (gap: Span)
     for (const span of spans.toSorted(byPosition)) {
         const last = joined.at(-1);
         if (last && (span.start < last.end || bridges({ start: last.end, end: span.start }))) {
-            last.end = Math.max(last.end, span.end);
+            if (span.end > last.end) joined[joined.length - 1] = { ...last, end: span.end };
         } else {
-            joined.push({ ...span });
+            joined.push(span);
         }
     }
     return joined;

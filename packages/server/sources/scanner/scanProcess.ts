@@ -35,7 +35,8 @@ export class ScanProcess {
     constructor(private readonly log: Logger) {
         this.child = fork(workerEntry('scanWorker'), {
             env: { ORT_DISABLE_TELEMETRY: '1' },
-            execArgv: [],
+            // By default the heap may grow to four times what is in use before it is collected.
+            execArgv: ['--heap-growing-percent=25', '--max-semi-space-size=8'],
             serialization: 'advanced',
             stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
         });

@@ -3,7 +3,8 @@ import { detect } from '../../detect';
 import { testMarked } from '../markedCases';
 
 // A model that is too eager about some words and stops short on others.
-const GUESSES = /Jenkins|Kafka|Cassandra|Julia|Moore|\bsue\b|False|Ruth(?: Ames)?|Hoek|Halifax/g;
+const GUESSES =
+    /Ida Lund(?:, | met )Bo Holm|Jenkins|Kafka|Cassandra|Julia|Moore|\bsue\b|False|Ruth(?: Ames)?|Hoek|Halifax/g;
 const tagger = {
     tag: async (text) =>
         [...text.matchAll(GUESSES)].map(({ 0: word, index }) => ({
@@ -12,7 +13,7 @@ const tagger = {
             end: index + word.length,
             score: 1,
         })),
-    isOrdinaryWord: (word) => ['near', 'support'].includes(word),
+    isOrdinaryWord: (word) => ['near', 'support', 'met'].includes(word),
 };
 const cases = (table) => testMarked((text) => detect(text, tagger), table);
 
@@ -28,5 +29,6 @@ describe('namesakes', () =>
 describe('whole names', () =>
     cases(`
         «PERSON Ruth Near» wrote, so tell «PERSON Near» that we are near
+        «PERSON Ida Lund» met «PERSON Bo Holm»; thank «PERSON Ida Lund», «PERSON Bo Holm»
         «PERSON Ruth Ames» Support and «PERSON Ruth» Friday
         «PERSON P. van der Hoek», «PERSON Lord Halifax» and «PERSON Ruth "Red" Ames-Quill»`));

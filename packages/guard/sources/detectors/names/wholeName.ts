@@ -6,7 +6,8 @@ import { before, matchAt, regex } from '../rule';
 const CAPITALISED = String.raw`\p{Lu}\p{Ll}[\p{L}-]{0,24}`;
 /** A peer's title is part of the name, as "Mr" isn't. */
 const LEADING = regex('u')`
-    (?<![\p{L}.])(?:(?:Lord|Lady)(?: Justice)? |(?:\p{Lu}\. ?){1,3}(?<!\bM\. ?|\bD\. ?)|[AaEe]l-|[OD]'|(?:van|von|Van|Von|De|Di|Le|La)(?: de[rn]?)? )$`;
+    (?<![\p{L}.])(?:(?:Lord|Lady)(?: Justice)? |(?:\p{Lu}\. ?){1,3}(?<!\b[MD]\. ?))?
+    (?:[AaEe]l-|[OD]'|(?:van|von|Van|Von|De|Di|Le|La)(?: de[rn]?)? )?$`;
 const TRAILING = regex('uy')`
     (?: ["(]${CAPITALISED}[")] ${CAPITALISED}|,? (?:\p{Lu}\.){2,3}|-${CAPITALISED}| (?:II|III|IV|VI{1,3})\b
     | (?:the|der|die|dem|le|el) (?:Great|Elder|Younger|Großen?|Älteren?|Jüngeren?|Grande?)\b)`;

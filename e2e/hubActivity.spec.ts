@@ -35,7 +35,11 @@ test("acceptance 3: a member's override appears in the admin's open feed, withou
     await expect(member.tab.getByText('Here is a care plan.').first()).toBeVisible();
 
     const events = page.getByTestId('event').filter({ hasText: member.email });
-    await expect(events).toHaveText([/Prompt.*recorded/, /Override.*recorded · 1 finding.*PHI 1/, /Warning shown/]);
+    await expect(events).toHaveText([
+        /Prompt.*recorded/,
+        /Override.*recorded · 1 finding.*PHI 1.*Sent anyway/,
+        /Warning shown/,
+    ]);
     await expect(page.getByRole('main')).not.toContainText('diabetes');
     await app.expectAccessible();
 });

@@ -24,6 +24,8 @@ export const activity = {
     notUpdating: "The feed can't update right now. It will catch up by itself.",
     noText: "The feed never shows anyone's text.",
     findings: (count: number): string => (count === 0 ? 'No findings' : plural(count, 'finding')),
+    sentAnyway: 'Sent anyway',
+    notSent: 'Not sent',
     viaApi: 'API',
     events: {
         prompt: 'Prompt',

@@ -20,7 +20,7 @@ export const insights = {
     timeSaved: 'Time saved',
     timeSavedNote: (minutes: string): string => `Estimate, at ${minutes} min a prompt`,
     hours: (hours: string): string => `${hours} h`,
-    roi: 'ROI',
+    roi: 'ROI, running total',
     roiNote: (value: string, cost: string): string => `${value} of time saved − ${cost} cost`,
     soFar: (amount: string): string => `${amount} so far`,
     chart: (title: string, lowest: string, highest: string): string =>

@@ -13,7 +13,7 @@ import type { Services } from '@/services';
 import { auditEvents, findingsIn, users } from '@/storage/schema';
 
 const LIVE_LIMIT = 200;
-const INVALID_TEXT = '22P02';
+const DATA_EXCEPTION = '22';
 
 const { seq, id, type, userId, modelId, findingCounts, action, channel, detail, at } = getTableColumns(auditEvents);
 const shown = { seq, id, type, userId, modelId, findingCounts, action, channel, detail, at };
@@ -67,10 +67,15 @@ export async function auditLive(services: Services, { since, ...filter }: AuditL
     const liveCursor = await currentSnapshot(services);
     const { writtenBy } = auditEvents;
     const [before, now] = [sql`${since}::pg_snapshot`, sql`${liveCursor}::pg_snapshot`];
-    const committedBetween = sql`${writtenBy} between pg_snapshot_xmin(${before}) and pg_snapshot_xmax(${now})
-        and pg_visible_in_snapshot(${writtenBy}, ${now}) and not pg_visible_in_snapshot(${writtenBy}, ${before})`;
+    // A snapshot reads "xmin:xmax:running". Given plain values, the planner takes the index on `writtenBy`.
+    const stillRunning = `{${since.split(':')[2]}}`;
+    const committedBetween = sql`pg_visible_in_snapshot(${writtenBy}, ${now}) and (
+        ${writtenBy} between pg_snapshot_xmax(${before}) and pg_snapshot_xmax(${now})
+        or ${writtenBy} = any(${stillRunning}::xid8[]))`;
     const { items, nextCursor } = await newest(services, filter, committedBetween, LIVE_LIMIT).catch((error) => {
-        throw error.cause?.code === INVALID_TEXT ? badInput('since must be the liveCursor of an earlier reply') : error;
+        throw error.cause?.code?.startsWith(DATA_EXCEPTION)
+            ? badInput('since must be the liveCursor of an earlier reply')
+            : error;
     });
     return { items, liveCursor, isComplete: nextCursor === null };
 }

@@ -1,4 +1,6 @@
+import { TZDate } from '@date-fns/tz';
 import type { InsightSettings } from '@gateway/contract';
+import { isValid } from 'date-fns';
 import { getTableColumns, sql } from 'drizzle-orm';
 import { auditChange } from '@/app/audit/auditWrites';
 import { backlogLock } from '@/app/audit/backlogLock';
@@ -27,7 +29,8 @@ async function timeZoneFind(db: Database, name: string): Promise<string | undefi
     const { rows } = await db.execute<{ name: string }>(
         sql`select name from pg_timezone_names where lower(name) = lower(${name}) and name ~ '/|^UTC$'`,
     );
-    return rows[0]?.name;
+    // Periods are worked out here, so this process must know the zone too.
+    return rows.find((zone) => isValid(TZDate.tz(zone.name)))?.name;
 }
 
 /** At the first start, the time zone comes from the organisation's settings. */

@@ -131,7 +131,13 @@ test("sample usage is labelled, keeps to a viewer's groups, and stays out of the
     expect(await viewer.json('GET', '/insights?days=7')).toMatchObject({ isSample: false, totals: { prompts: 0 } });
 });
 
-test.each([{ timeZone: 'UTC+2' }, { timeZone: 'Mars/Olympus' }, { hourlyRate: -1 }, { currency: '$' }, { cost: 5 }])(
-    'the setting %j is refused',
-    async (change) => expect((await gateway.admin.attempt('PUT', '/insights/settings', change)).status).toBe(400),
+test.each([
+    { timeZone: 'UTC+2' },
+    { timeZone: 'Mars/Olympus' },
+    { timeZone: 'posix/Europe/London' },
+    { hourlyRate: -1 },
+    { currency: '$' },
+    { cost: 5 },
+])('the setting %j is refused', async (change) =>
+    expect((await gateway.admin.attempt('PUT', '/insights/settings', change)).status).toBe(400),
 );

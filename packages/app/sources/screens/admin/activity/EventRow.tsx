@@ -19,6 +19,15 @@ const MARKS: Partial<Record<AuditType, [IconName, ColorName]>> = {
 };
 const TONES: Record<Action, Tone> = { allow: 'neutral', warn: 'warning', mask: 'info', redact: 'info', block: 'error' };
 
+/** The strictest action, except around a warning, where "Masked" would hide what became of the warned text. */
+function outcomeOf({ type, action }: AuditEvent): { label: string; tone: Tone } | undefined {
+    const { actions, sentAnyway, notSent } = strings.activity;
+    if (type === 'warned') return { label: actions.warn, tone: 'warning' };
+    if (type === 'override') return { label: sentAnyway, tone: 'warning' };
+    if (type === 'edited') return { label: notSent, tone: 'success' };
+    return action ? { label: actions[action], tone: TONES[action] } : undefined;
+}
+
 interface EventRowProps {
     event: AuditEvent;
     isFirst: boolean;
@@ -27,8 +36,9 @@ interface EventRowProps {
 
 export const EventRow = memo(function EventRow({ event, isFirst, isLast }: EventRowProps): ReactElement {
     const { activity } = strings;
-    const { type, userEmail, modelId, findingCounts, action, channel, detail, at } = event;
+    const { type, userEmail, modelId, findingCounts, channel, detail, at } = event;
     const [icon, color] = MARKS[type] ?? ['settings-outline', 'accent'];
+    const outcome = outcomeOf(event);
     const found = CATEGORIES.filter((category) => findingCounts[category]);
     const total = found.reduce((sum, category) => sum + (findingCounts[category] ?? 0), 0);
     const facts = [
@@ -65,7 +75,7 @@ export const EventRow = memo(function EventRow({ event, isFirst, isLast }: Event
                     {found.map((category) => (
                         <Tag key={category} label={`${category} ${findingCounts[category]}`} />
                     ))}
-                    {action && <Tag label={activity.actions[action]} tone={TONES[action]} />}
+                    {outcome && <Tag {...outcome} />}
                 </View>
             </View>
         </View>

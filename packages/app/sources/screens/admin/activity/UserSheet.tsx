@@ -25,15 +25,17 @@ export function UserSheet({ visible, userId, onChoose, onClose }: UserSheetProps
     });
     return (
         <Sheet visible={visible} title={activity.user} onClose={onClose} background="grouped">
-            <Field
-                label={activity.searchUsers}
-                value={search}
-                onChangeText={setSearch}
-                maxLength={200}
-                inputMode="email"
-                autoCapitalize="none"
-                autoCorrect={false}
-            />
+            <Group padded>
+                <Field
+                    label={activity.searchUsers}
+                    value={search}
+                    onChangeText={setSearch}
+                    maxLength={200}
+                    inputMode="email"
+                    autoCapitalize="none"
+                    autoCorrect={false}
+                />
+            </Group>
             <Loaded query={users} compact>
                 {({ items, nextCursor }) => (
                     <Group

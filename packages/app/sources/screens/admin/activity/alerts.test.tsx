@@ -52,7 +52,7 @@ test('a denied permission shows the way to Settings, alerts still appear, and en
 
     permit(true);
     await act(async () => focusManager.onFocus());
-    await waitFor(() => expect(screen.queryByText(/^Notifications are off/)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(/^Notifications are off/)).not.toBeOnTheScreen());
     expect(registered()).toEqual(['ExponentPushToken[phone]']);
 });
 
@@ -64,7 +64,7 @@ test('the system asks only after the admin taps Allow', async () => {
 
     permit(true);
     fireEvent.press(allow);
-    await waitFor(() => expect(screen.queryByRole('button', { name: 'Allow' })).toBeNull());
+    await waitFor(() => expect(screen.queryByRole('button', { name: 'Allow' })).not.toBeOnTheScreen());
     expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
     expect(registered()).toHaveLength(1);
 });
@@ -76,8 +76,9 @@ test('the push that opened the app leads to the alerts, and only a newer alert i
     expect(openSection).toHaveBeenCalledWith('Activity', { tab: 'alerts' });
 
     await act(() => queryClient.refetchQueries().then(() => new Promise((resolve) => setTimeout(resolve))));
-    expect(screen.queryByText(/^Alert:/)).toBeNull();
+    expect(screen.queryByText(/^Alert:/)).not.toBeOnTheScreen();
     standIn.on({ 'GET /alerts': { items: [{ ...alert, id: 'a2', count: 3 }] } });
     await act(() => queryClient.refetchQueries());
     expect(await screen.findByText('Alert: 3 PII findings within 10 minutes')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.queryByText(/^Alert:/)).not.toBeOnTheScreen(), { timeout: 10_000 });
 });

@@ -24,5 +24,6 @@ describe('marked material', () =>
         What does "CONFIDENTIAL" mean on a letter? Write an invention disclosure template.
         How should I store papers marked confidential?
         Confidential information is defined below. All Confidential Information (as listed) stays so.
+        def split(): # (for internal use only)
         Open source or proprietary?
         This email is confidential and intended solely for the addressee.`));

@@ -35,6 +35,8 @@ function isMarking(text: string, { start, end }: Span): boolean {
     const isQuestion = /^[^.:\n]*\?/.test(right);
     if (DECLARES.test(left)) return !isQuestion && !(/marked(?: as)? $/i.test(left) && !/^[^.\n]{0,30}:/.test(right));
     if (/^: (?:what|how|why)\b[^.\n]{0,60}\?\s*$/i.test(right)) return false;
+    // Comments in code say this of private functions.
+    if (/^(?:[Ff]or )?internal/.test(marking) && !/^\)?:/.test(right)) return false;
     // A quoted word is mentioned rather than used.
     if (/["']$/.test(left) && /^["']/.test(right)) return false;
     const isCapitals = marking === marking.toUpperCase();

@@ -70,4 +70,5 @@ describe('columns', () =>
         id,dob,ssn,joined⏎1,«BIRTH_DATE 1991-07-02»,«GOV_ID 219099999»,2020-01-05⏎2,,«GOV_ID 219099998»,2021-02-06
         | Ward | MRN | Phone |⏎|---|---|---|⏎| 4 | «RECORD_ID 7730215» | «PHONE 5550132» |
         note⇥Date of birth⏎"a, b"⇥«BIRTH_DATE 2 July 1991»
+        def login(user, password, port):⏎    connect(host, timeout, port)
         user;password⏎root;«CREDENTIAL sunflower»⏎⏎That is all`));

@@ -22,13 +22,13 @@ const SPACE = /[ (]{1,2}/y;
 
 const QUOTED = /[bru]?(?:"([^"\n]{1,500})"|'([^'\n]{1,500})'|`([^`\n]{1,500})`|\*\*([^*\n]{1,500})\*\*)/y;
 /** It ends where the next setting of a connection string, a query or an escaped line begins. */
-const BARE_CHARACTER = String.raw`(?:(?![;&,][\w .-]{1,24}=|\\n\w{1,40}[:=]|<\/|["'](?:[,;})\]\s]|$))\S)`;
+const BARE_CHARACTER = String.raw`(?:(?![;&,][\w .-]{1,24}=|\\n\w{1,40}[:=]|<\/|\)\]\(|["'](?:[,;})\]\s]|$))\S)`;
 /** Enough to judge a value by. Reading further for every name would be slow on text without spaces. */
 const BARE_START = new RegExp(`${BARE_CHARACTER}{1,100}`, 'y');
 const BARE_REST = /[^\s"'<;&,]*/y;
 
 const CODE = regex('')`
-    ^(?:(?:[a-z_$][a-z_$\d]*|[A-Za-z_$]+)(?:(?:\??\.|->|::)[A-Za-z_$][\w$]*)*[([<]
+    ^\(?(?:@<|\{\w+[[.}]|(?:[a-z_$][a-z_$\d]*|[A-Za-z_$]+)(?:(?:\??\.|->|::)[A-Za-z_$][\w$]*)*[([<]
     |[A-Za-z_$]+(?:(?:\??\.|->)[A-Za-z_$]+)+!?$
     |[~.]?/[a-z]+/[\w./-]*$|https?:|[[{(|>](?:\W|[A-Za-z_ ]*\W*$))`;
 const ABOUT_A_SECRET = regex('i')`

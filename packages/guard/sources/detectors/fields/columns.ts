@@ -24,6 +24,8 @@ function cellsOf(line: string, separator: string): Span[] {
 
 const LINE = /[^\r\n]*(?:\r?\n|\r)?/y;
 const HEADER_SIGN = /[\t|;,]/;
+/** Arguments are separated by commas too. */
+const CODE = /[=`{]|\w\(|^\s{2}|^[^(]*\)/;
 const LONGEST_HEADING = 40;
 
 /** In CSV, a pasted spreadsheet or a Markdown table, a heading labels every cell below it. */
@@ -41,6 +43,7 @@ export function columns(fields: readonly Field[]): Rule {
             const header = line.trimEnd();
             const separator = /[\t|;]/.exec(header)?.[0] ?? HEADER_SIGN.exec(header)?.[0];
             if (!separator) return [];
+            if (separator === ',' && CODE.test(header)) return [];
             const cells = cellsOf(header, separator);
             const labelled = cells.map(({ start, end }) => fieldOf(header.slice(start, end)));
             // A row such as `DOB | 14/03/1987` holds its own value.

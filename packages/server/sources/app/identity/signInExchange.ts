@@ -27,7 +27,8 @@ function comparable(address: string): string {
 function refusalFor(error: unknown): GatewayError {
     const { cause } = error as Error;
     if (cause instanceof GatewayError) return cause;
-    if (cause instanceof Response && cause.status >= 500) return identityProviderDown();
+    // undici's Response, which isn't the global one.
+    if (Number((cause as Response | undefined)?.status) >= 500) return identityProviderDown();
     const refused = (message: string): GatewayError => new GatewayError(400, 'sign_in_failed', message);
     if (error instanceof AuthorizationResponseError) {
         const code = /^[a-z_]{1,40}$/.test(error.error) ? ` (${error.error})` : '';

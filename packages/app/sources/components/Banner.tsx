@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { layout, radius } from '@/theme/theme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -18,6 +19,7 @@ interface BannerProps {
 
 export function Banner({ message, tone = 'info', icon, action, flush }: BannerProps): ReactElement {
     const isUrgent = tone === 'error' || tone === 'warning';
+    useAnnouncement(isUrgent ? message : undefined);
     return (
         <View
             role={isUrgent ? 'alert' : 'status'}

@@ -1,6 +1,7 @@
 import { type ReactElement, type Ref, use, useId } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { fonts, radius } from '@/theme/theme';
 import { SheetInputContext } from './sheet/SheetInputContext';
 import { Text } from './Text';
@@ -17,6 +18,7 @@ export function Field({ label, hint, error, ...props }: FieldProps): ReactElemen
     const noteId = useId();
     const Input = use(SheetInputContext) ?? TextInput;
     const note = error ?? hint;
+    useAnnouncement(error);
     return (
         <View style={styles.field}>
             <Text variant="label" color="secondary">
@@ -34,6 +36,7 @@ export function Field({ label, hint, error, ...props }: FieldProps): ReactElemen
                 <Text
                     id={noteId}
                     role={error ? 'alert' : undefined}
+                    aria-live={error ? 'polite' : undefined}
                     variant="subtitle"
                     color={error ? 'error' : 'muted'}
                 >

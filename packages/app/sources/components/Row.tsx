@@ -40,18 +40,22 @@ export function Row({
         <>
             {icon && <Icon name={icon} size={24} color={destructive ? 'error' : iconColor} />}
             <View style={styles.texts}>
-                <Text color={destructive ? 'error' : 'text'}>{title}</Text>
+                <View style={styles.firstLine}>
+                    <Text color={destructive ? 'error' : 'text'} style={styles.wrapping}>
+                        {title}
+                    </Text>
+                    {value ? (
+                        <Text color="secondary" style={styles.wrapping}>
+                            {value}
+                        </Text>
+                    ) : null}
+                </View>
                 {subtitle ? (
                     <Text variant="subtitle" color="secondary">
                         {subtitle}
                     </Text>
                 ) : null}
             </View>
-            {value ? (
-                <Text color="secondary" style={styles.value}>
-                    {value}
-                </Text>
-            ) : null}
             {busy ? <Spinner /> : accessory}
             {(chevron ?? (props.onPress && !destructive)) && <Icon name="chevron-forward" size={18} color="muted" />}
         </>
@@ -88,7 +92,9 @@ const styles = StyleSheet.create({
         gap: 12,
     },
     texts: { flex: 1 },
-    value: { maxWidth: '60%', textAlign: 'right' },
+    // A value that has no room beside its title moves under it.
+    firstLine: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 12 },
+    wrapping: { maxWidth: '100%' },
     action: { paddingRight: 6, flexDirection: 'row', alignItems: 'center' },
     disabled: { opacity: 0.45 },
 });

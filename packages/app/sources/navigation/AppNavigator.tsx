@@ -9,6 +9,7 @@ import { AlertWatch } from '@/push/AlertWatch';
 import { DrawerContent } from '@/screens/drawer/DrawerContent';
 import { useProfile } from '@/state/sessionStore';
 import { strings } from '@/strings';
+import { layout } from '@/theme/theme';
 import { DrawerSide } from './DrawerSide';
 import { linking } from './linking';
 import { MainStack } from './MainStack';
@@ -60,7 +61,7 @@ export function AppNavigator(): ReactElement {
                         headerShown: false,
                         drawerType: isWide ? 'permanent' : 'front',
                         drawerStyle: {
-                            width: isWide ? 320 : Math.min(width - 56, 340),
+                            width: isWide ? 320 : Math.min(width - layout.touchTarget, 340),
                             borderTopRightRadius: 0,
                             borderBottomRightRadius: 0,
                         },

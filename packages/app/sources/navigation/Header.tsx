@@ -41,10 +41,11 @@ export function Header({ title, subtitle, align = 'center', right }: HeaderProps
     const isOnline = useIsOnline();
     const isFocused = useIsFocused();
     const isCentred = align === 'center';
+    const balance = isCentred && styles.balanced(right ? 2 : 1);
     return (
         <View style={styles.header}>
             <View style={styles.bar}>
-                <View style={[styles.side, isCentred && styles.balanced]}>
+                <View style={[styles.side, balance]}>
                     <LeadingButton />
                 </View>
                 <View style={[styles.titles, !isCentred && styles.leftTitles]}>
@@ -63,7 +64,7 @@ export function Header({ title, subtitle, align = 'center', right }: HeaderProps
                         </Text>
                     ) : null}
                 </View>
-                <View style={[styles.side, styles.end, isCentred && styles.balanced]}>{right}</View>
+                <View style={[styles.side, styles.end, balance]}>{right}</View>
             </View>
             {!isOnline && isFocused && (
                 <Banner flush tone="warning" icon="cloud-offline-outline" message={strings.shell.offline} />
@@ -86,7 +87,7 @@ const styles = StyleSheet.create((theme, runtime) => ({
         alignItems: 'center',
     },
     side: { flexDirection: 'row', alignItems: 'center', minWidth: 10 },
-    balanced: { flexGrow: 1, flexBasis: 0, minWidth: layout.touchTarget * 2 },
+    balanced: (buttons: number) => ({ flexGrow: 1, flexBasis: 0, minWidth: layout.touchTarget * buttons }),
     end: { justifyContent: 'flex-end' },
     titles: { flexShrink: 1, paddingHorizontal: 4 },
     leftTitles: { flex: 1 },

@@ -7,7 +7,7 @@ export const signIn = {
     continue: 'Continue with SSO',
     notSetUp: "Your organisation isn't set up",
     demoNote: 'A sample organisation. You pick a role next.',
-    expired: 'Your session has expired. Sign in again; anything you were typing is kept.',
+    expired: 'Your session has expired. Sign in again; your unsent messages are kept.',
     rooted: "This device can't be used",
     rootedHint:
         "It appears to be rooted or jailbroken, so your organisation's data wouldn't be safe on it. Use another device, or ask your IT team.",

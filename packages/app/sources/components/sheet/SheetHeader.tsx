@@ -36,5 +36,5 @@ const styles = StyleSheet.create({
         paddingRight: 6,
         paddingVertical: 6,
     },
-    title: { flex: 1 },
+    title: { flex: 1, minWidth: 0 },
 });

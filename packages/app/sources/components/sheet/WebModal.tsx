@@ -15,7 +15,7 @@ export function WebModal({ label, onClose, children }: WebModalProps): ReactElem
         onClose();
     }
     return (
-        <div hidden onKeyUp={closeOnEscape}>
+        <div role="none" hidden onKeyUp={closeOnEscape}>
             <Modal transparent aria-label={label} onRequestClose={onClose}>
                 {children}
             </Modal>

@@ -51,7 +51,7 @@ const styles = StyleSheet.create((theme, runtime) => ({
         paddingLeft: runtime.insets.left,
         backgroundColor: theme.colors.grouped,
     },
-    header: { minHeight: 56, paddingLeft: 21, paddingRight: 12, flexDirection: 'row', alignItems: 'center', gap: 9 },
-    name: { flexShrink: 1, fontFamily: fonts.logo },
+    header: { minHeight: 56, paddingLeft: 21, paddingRight: 10, flexDirection: 'row', alignItems: 'center', gap: 8 },
+    name: { flexShrink: 1, fontFamily: fonts.logo, fontSize: 18 },
     newChat: { marginLeft: 'auto' },
 }));

@@ -46,8 +46,8 @@ const planted = Object.fromEntries(
             PII: `w${at}xq@clinic.example`,
             PHI: String(48_291_300 + at),
             PCI: cardNumber(at),
-            SECRET: `zq${at}vault`,
-            IP: `zq${at}patent`,
+            SECRET: `the merger ${100 + at}`,
+            IP: `the tender ${100 + at}`,
         },
     ]),
 );
@@ -99,7 +99,7 @@ async function sendEverywhere(actions) {
         );
 
     const escaped = (text: string) =>
-        JSON.stringify({ note: text }).replace(/[q4]/g, (char) => `\\u00${char.charCodeAt(0).toString(16)}`);
+        JSON.stringify({ note: text }).replace(/[g4]/g, (char) => `\\u00${char.charCodeAt(0).toString(16)}`);
     const request = {
         model: 'recorded',
         stop: textFor('stop'),

@@ -81,6 +81,16 @@ test('earlier text follows new actions and terms, and leaves expired placeholder
     );
 });
 
+test('a confirmed term stays confirmed, and a newer one inside it does not', () => {
+    const text = 'On the north merger';
+    const policy = policyOf({ IP: 'warn' }, { IP: ['north merger'] });
+    const book = new PlaceholderBook();
+    const sent = confirmWarnings(book.assign(markText(text, policy.findingsIn(text, []), policy)));
+    expect(outgoingText(remarkText(sent, policy)).text).toBe(text);
+    const newer = policyOf({ IP: 'warn', SECRET: 'warn' }, { IP: ['north merger'], SECRET: ['merger'] });
+    expect(outgoingText(book.assign(remarkText(sent, newer))).text).toBe('On the north [TERM_3]');
+});
+
 test('the never-flag list excuses a detection, but not a custom term', () => {
     const text = 'ADA Lane meets Larch';
     const policy = policyOf({}, { IP: ['Larch'] }, ['ada lane', 'larch']);

@@ -17,7 +17,19 @@ export function markText(
 
 /** Brings a text that was marked earlier under the current actions and terms, without scanning it again. */
 export function remarkText({ text, marks }: MarkedText, policy: Policy): MarkedText {
-    const terms = policy.findingsIn(text, []).map(asMark);
+    let next = 0;
+    // A term that was marked before keeps that mark, and so its confirmation.
+    const isNew = ({ start, end, category }: Detection): boolean => {
+        while ((marks[next]?.end ?? Infinity) <= start) next++;
+        let coveredTo = start;
+        for (let at = next; (marks[at]?.start ?? Infinity) < end; at++) {
+            const mark = marks[at] as Mark;
+            if (text.slice(coveredTo, mark.start).trim() || !mark.categories.includes(category)) return true;
+            coveredTo = mark.end;
+        }
+        return coveredTo < end;
+    };
+    const terms = policy.findingsIn(text, []).filter(isNew).map(asMark);
     const kept = marks.filter((mark) => !mark.lost);
     return settle(
         text,

@@ -1,13 +1,22 @@
 import { createHash } from 'node:crypto';
 
 const LINES_PER_PAGE = 48;
+const HELVETICA = '/Subtype /Type1 /BaseFont /Helvetica /Encoding /WinAnsiEncoding';
 const PICTURE_WIDTH = 1_024;
 
 /**
  * A valid PDF that shows `text` (Latin-1; a form feed starts a new page). Like a real report, it owes its size
  * to a picture, which is made large enough to reach `minBytes`.
  */
-export function samplePdf({ text, minBytes = 0 }: { text: string; minBytes?: number }): Buffer {
+export function samplePdf({
+    text,
+    minBytes = 0,
+    font = HELVETICA,
+}: {
+    text: string;
+    minBytes?: number;
+    font?: string;
+}): Buffer {
     const pages = text.split('\f').flatMap(paginate);
     const height = Math.max(1, Math.ceil(minBytes / PICTURE_WIDTH));
     const pixels = createHash('shake128', { outputLength: PICTURE_WIDTH * height })
@@ -18,7 +27,7 @@ export function samplePdf({ text, minBytes = 0 }: { text: string; minBytes?: num
     const objects = [
         '<< /Type /Catalog /Pages 2 0 R >>',
         `<< /Type /Pages /Count ${pages.length} /Kids [${pages.map((_, n) => `${5 + 2 * n} 0 R`).join(' ')}] >>`,
-        '<< /Type /Font /Subtype /Type1 /BaseFont /Helvetica /Encoding /WinAnsiEncoding >>',
+        `<< /Type /Font ${font} >>`,
         stream(pixels, picture),
         ...pages.flatMap((lines, n) => [
             `<< /Type /Page /Parent 2 0 R /MediaBox [0 0 595 842] /Resources ${resources} /Contents ${6 + 2 * n} 0 R >>`,

@@ -9,10 +9,21 @@ export function folderName(spelling: string): string {
         .join('/');
 }
 
+/** A folder as the start of the paths inside it. */
+export function prefixOf(spelling: string): string {
+    return `${folderName(spelling)}/`.replace(/^\/$/, '');
+}
+
+/** Whether one mapped folder lies inside another. */
+export function isNested(spelling: string, map: GroupMap): boolean {
+    const prefix = prefixOf(spelling);
+    return Object.keys(map).some((other) => prefixOf(other) !== prefix && prefix.startsWith(prefixOf(other)));
+}
+
 /** The groups of the deepest mapped folder that holds a path. */
 export function groupsByFolder(map: GroupMap): (path: string) => string[] {
     const folders = Object.entries(map)
-        .map(([spelling, groupIds]) => ({ prefix: `${folderName(spelling)}/`.replace(/^\/$/, ''), groupIds }))
+        .map(([spelling, groupIds]) => ({ prefix: prefixOf(spelling), groupIds }))
         .sort((a, b) => b.prefix.length - a.prefix.length);
     return (path) => folders.find(({ prefix }) => path.normalize().startsWith(prefix))?.groupIds ?? [];
 }

@@ -1,5 +1,5 @@
 import { type ChildProcess, fork } from 'node:child_process';
-import { constants, setPriority } from 'node:os';
+import { constants, getPriority, setPriority } from 'node:os';
 import { STARTED } from '@/documents/serveParent';
 import { workerEntry } from '@/paths';
 
@@ -109,7 +109,8 @@ export class ChildPool<Request extends object, Reply> {
         });
         this.children.add(child);
         child.on('exit', () => this.end(child)).on('error', () => this.end(child));
-        if (isBackground && child.pid) setPriority(child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
+        const lower = Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL);
+        if (isBackground && child.pid) setPriority(child.pid, lower);
         return child;
     }
 

@@ -17,6 +17,7 @@ describe('text', () => {
         ['UTF-16LE', iconv.encode(text, 'utf-16le')],
         ['UTF-16BE', iconv.encode(text, 'utf-16be')],
         ['Windows-1252', iconv.encode(text, 'windows-1252')],
+        ['Colour codes', Buffer.from(text.replace('José', '\x1b[1;31mJosé\x1b[0m'))],
         ['Windows line ends', Buffer.from(`${text.replaceAll('\n', '\r\n')}\r\n\x1a`)],
     ])('%s gives the same text', async (_, bytes) => {
         expect(await read('OWED.CSV', bytes)).toEqual({ text });
@@ -121,6 +122,14 @@ test('a PDF names its unread pages, and mends a hyphenated name, whatever the fi
         text: `The claim was filed on Monday by Emily Rodriguez (and nobody else).\n\n${last}\n\n5`,
         warning: 'Not read, being scanned, pictures or blank: pages 2–3, 5',
     });
+});
+
+test('a Japanese PDF is read through its character map', async () => {
+    const descendant =
+        '/Subtype /CIDFontType0 /BaseFont /Ryumin-Light /CIDSystemInfo << /Registry (Adobe) /Ordering (Japan1) /Supplement 2 >> /FontDescriptor << /FontName /Ryumin-Light /Flags 6 >>';
+    const font = `/Subtype /Type0 /BaseFont /Ryumin-Light /Encoding /UniJIS-UCS2-H /DescendantFonts [<< /Type /Font ${descendant} >>]`;
+    const text = iconv.encode('山田太郎', 'utf-16be').toString('latin1');
+    expect(await read('name.pdf', samplePdf({ text, font }))).toMatchObject({ text: '山田太郎' });
 });
 
 const compoundFile = Buffer.from('d0cf11e0a1b11ae1', 'hex');

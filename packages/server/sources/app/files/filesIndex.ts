@@ -5,6 +5,7 @@ import { KEPT_MS } from '@/app/files/fileCreate';
 import { documentClear, documentIndex } from '@/app/knowledge/documentIndex';
 import { fingerprint } from '@/app/knowledge/fingerprint';
 import { isLapsed, NEW_LEASE_END, whileLeased } from '@/app/knowledge/whileLeased';
+import { embedPassages } from '@/embedding/embed';
 import { SearchUnavailable } from '@/embedding/searchUnavailable';
 import { perInstance, type Services } from '@/services';
 import { documents, files } from '@/storage/schema';
@@ -98,6 +99,8 @@ function afterFailure(file: FileRow, error: unknown): Partial<FileRow> {
 
 async function passagesMake(services: Services, file: FileRow, signal: AbortSignal): Promise<void> {
     const { db, cipher } = services;
+    // Without the model, fail before the scan rather than after it.
+    await embedPassages(services, [], signal);
     const id = fingerprint(services, [file.id]);
     const title = cipher.open(file.name, `files.name:${file.id}`);
     const uploadedAt = new Date(file.expiresAt.getTime() - KEPT_MS);

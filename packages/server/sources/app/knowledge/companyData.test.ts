@@ -1,4 +1,4 @@
-import { rmSync, symlinkSync } from 'node:fs';
+import { renameSync, rmSync, symlinkSync } from 'node:fs';
 import { join } from 'node:path';
 import { eq, sql } from 'drizzle-orm';
 import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
@@ -13,7 +13,7 @@ import { startTestGateway, type TestGateway } from '../../../testing/testGateway
 
 const BONUS = 'The bonus pool for this year is 4.2 million. Questions go to payroll@acme.example.';
 const PARKING = 'Visitors park on level two of the garage.';
-const ASK_BONUS = 'How large is the bonus pool this year?';
+const ASK_BONUS = 'How many million go to bonuses?';
 const ASK_PARKING = 'Where do visitors park?';
 
 let gateway: TestGateway;
@@ -147,6 +147,9 @@ test('a sync follows edits, moves and deletions, reports what it cannot read, an
     expect(gateway.provider.received).toContain('in the yard');
     expect(gateway.provider.received).not.toContain('garage');
 
+    renameSync(join(path, 'sales/pay'), join(path, 'sales/payroll'));
+    expect(await syncNow(id)).toMatchObject({ status: 'error', error: expect.stringContaining('no subfolder') });
+    expect(await cited(sales, ASK_BONUS)).toEqual([]);
     rmSync(path, { recursive: true });
     expect(await syncNow(id)).toMatchObject({
         status: 'error',

@@ -9,7 +9,7 @@ import type { Services } from '@/services';
 import { assistants, connections, documents } from '@/storage/schema';
 
 const SYNC_NOW = { status: 'syncing', syncDueAt: sql`now()`, listedAt: null } as const;
-const DISABLE = { status: 'disabled', leaseId: null, leaseEndsAt: null } as const;
+const DISABLE = { status: 'disabled' } as const;
 
 export async function connectionUpdate(
     services: Services,

@@ -2,9 +2,9 @@ import { constants } from 'node:fs';
 import { lstat, open, readdir, realpath } from 'node:fs/promises';
 import { join } from 'node:path';
 import { type Connector, DocumentError, type GroupMap, type SourceDocument, SourceError } from '@/connectors/connector';
-import { groupsByFolder } from '@/connectors/groupMaps';
+import { groupsByFolder, isNested } from '@/connectors/groupMaps';
 import { isDocument } from '@/connectors/isDocument';
-import { localRoot } from '@/connectors/local/localRoot';
+import { localRoot, requireSubfolders } from '@/connectors/local/localRoot';
 import { readUpToLimit } from '@/connectors/readUpToLimit';
 
 /** A folder on the gateway's machine. No link is followed: even one that stays inside could cross between groups. */
@@ -44,6 +44,10 @@ export function localConnector(
     return {
         async changes() {
             root = await localRoot(settings.path, roots);
+            await requireSubfolders(
+                root,
+                Object.keys(settings.folders).filter((name) => isNested(name, settings.folders)),
+            );
             const documents: SourceDocument[] = [];
             for await (const document of walk('')) documents.push(document);
             return { documents };

@@ -15,7 +15,7 @@ export async function localRoot(path: string, roots: readonly string[]): Promise
     return real;
 }
 
-/** A misspelt subfolder would leave its documents to the groups of the folder above. */
+/** A misspelt or renamed subfolder would leave its documents to the groups of the folder above. */
 export async function requireSubfolders(root: string, spellings: readonly string[]): Promise<void> {
     for (const spelling of spellings) {
         const name = folderName(spelling);

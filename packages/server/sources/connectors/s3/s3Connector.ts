@@ -2,7 +2,7 @@ import { posix } from 'node:path';
 import type { ConnectionCreate } from '@gateway/contract';
 import { AwsV4Signer } from 'aws4fetch';
 import { type Connector, DocumentError, type SourceDocument } from '@/connectors/connector';
-import { folderName, groupsByFolder } from '@/connectors/groupMaps';
+import { groupsByFolder, isNested, prefixOf } from '@/connectors/groupMaps';
 import { isDocument } from '@/connectors/isDocument';
 import { type Reply, type Service, SourceHttp } from '@/connectors/sourceHttp';
 import { walkXml } from '@/documents/walkXml';
@@ -68,7 +68,8 @@ export function s3Connector(settings: S3Settings, signal: AbortSignal): Connecto
     return {
         async changes() {
             const documents: SourceDocument[] = [];
-            for (const prefix of outermost(Object.keys(prefixes))) {
+            const outermost = Object.keys(prefixes).filter((spelling) => !isNested(spelling, prefixes));
+            for (const prefix of new Set(outermost.map(prefixOf))) {
                 for await (const document of list(prefix)) documents.push(document);
             }
             return { documents };
@@ -90,11 +91,6 @@ function bucketUrl({ endpoint, region, bucket }: S3Settings): string {
     if (endpoint) return `${endpoint.replace(/\/+$/, '')}/${encodeURIComponent(bucket)}`;
     const host = `s3.${encodeURIComponent(region)}.amazonaws.com`;
     return /^[a-z\d-]+$/.test(bucket) ? `https://${bucket}.${host}` : `https://${host}/${encodeURIComponent(bucket)}`;
-}
-
-function outermost(spellings: readonly string[]): string[] {
-    const prefixes = [...new Set(spellings.map(folderName))].map((name) => name && `${name}/`);
-    return prefixes.filter((prefix) => !prefixes.some((other) => other !== prefix && prefix.startsWith(other)));
 }
 
 /** Bad XML gives a page without `IsTruncated`. */

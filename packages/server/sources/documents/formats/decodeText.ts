@@ -4,16 +4,19 @@ import { Unreadable } from '@/documents/extraction';
 
 /** Control characters other than white space. */
 const BINARY = /[^\P{Cc}\t\n\v\f\r\u0085]/u;
-const DOS_END_MARK = /\cZ$/;
+/** A terminal's colour codes, which can sit inside a name, and the end-of-file mark of DOS. */
+const DEBRIS = /\p{Cc}(?<!\s)\[[\d;]*m|\cZ$/gu;
 /** UTF-8 read as Windows-1252, or a run of letters that no Western language has. */
 const GARBLED = /[ÃÂ][\u00a0-\u00bf]|â€|[À-ÿ]{5}|\uFFFD/;
 
 /** Text that was decoded wrongly would hide names from the scanner but not from a model, so doubt is a refusal. */
 export function decodeText(bytes: Buffer): string {
     const encoding = encodingOf(bytes);
-    const text = iconv.decode(bytes, encoding).replace(DOS_END_MARK, '');
+    const text = iconv.decode(bytes, encoding).replace(DEBRIS, '');
     if (BINARY.test(text) || (encoding === 'windows-1252' && GARBLED.test(text))) {
-        throw new Unreadable("The file isn't text in UTF-8, UTF-16 or Windows-1252. Save it as UTF-8.");
+        throw new Unreadable(
+            'The file has control characters, or an encoding other than UTF-8, UTF-16 or Windows-1252. Save it as UTF-8.',
+        );
     }
     return text;
 }

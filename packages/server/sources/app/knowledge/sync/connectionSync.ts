@@ -39,12 +39,13 @@ export async function connectionSync(services: Services, id: string): Promise<vo
         .returning();
     if (!row) return;
 
-    // Disabling a connection takes the lease away, after which nothing here changes it.
+    const isOurs = and(eq(connections.id, id), eq(connections.leaseId, leaseId));
+    // Once the connection is disabled this changes nothing, so the next renewal ends the sync.
     const update = (values: Update): Promise<unknown[]> =>
         db
             .update(connections)
             .set(values)
-            .where(and(eq(connections.id, id), eq(connections.leaseId, leaseId)))
+            .where(and(isOurs, ne(connections.status, 'disabled')))
             .returning({ id: connections.id });
     const docCount = sql`(select count(*) from ${documents} where ${documents.connectionId} = ${id} and ${documents.passageCount} > 0)`;
 
@@ -59,7 +60,8 @@ export async function connectionSync(services: Services, id: string): Promise<vo
                 const error = isKnown ? err.message : "The sync failed unexpectedly. The gateway's log has more.";
                 return { status: 'error', error, ...unlessAskedAgain(row, RETRY_MINUTES) };
             });
-            await update({ ...outcome, docCount, leaseId: null, leaseEndsAt: null });
+            await update({ ...outcome, docCount });
+            await db.update(connections).set({ docCount, leaseId: null, leaseEndsAt: null }).where(isOurs);
         },
     );
 }
@@ -75,6 +77,7 @@ async function syncRound(
     const connector = openConnector(source, services.settings, signal);
     const cursorIdentity = `connections.syncCursor:${row.id}`;
     const isFeedTrusted = row.listedAt !== null && Date.now() - row.listedAt.getTime() < LISTING_MS;
+    const listingStart = Date.now();
     const changes = await connector.changes(
         isFeedTrusted && row.syncCursor ? cipher.open(row.syncCursor, cursorIdentity) : undefined,
     );
@@ -84,12 +87,13 @@ async function syncRound(
         throw new SourceError("None of the source's documents is open to a mapped group. Check the mapping.");
     }
 
-    const startedAt = Date.now();
-    let shownAt = startedAt;
+    let shownAt = Date.now();
+    // Where listing is slow, most of the time must still go to reading.
+    const roundEnd = shownAt + Math.max(ROUND_MS, 4 * (shownAt - listingStart));
     let isSettled = true;
     for (const document of stale) {
         signal.throwIfAborted();
-        if (Date.now() - startedAt > ROUND_MS) return {};
+        if (Date.now() > roundEnd) return {};
         if (!(await documentRefresh(services, { connectionId: row.id, connector, signal }, document)))
             isSettled = false;
         if (Date.now() - shownAt < PROGRESS_MS) continue;

@@ -1,6 +1,7 @@
 import { getTableColumns, type SQL, sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Database } from '@/storage/database';
+import { executePrepared } from '@/storage/executePrepared';
 
 /**
  * Commits inserts, updates and deletes as one statement: atomic, in one round trip.
@@ -10,7 +11,7 @@ export async function writeTogether(db: Database, writes: readonly (SQL | undefi
     const steps = writes
         .filter((write) => write !== undefined)
         .map((write, n) => sql`${sql.raw(`w${n}`)} as (${write})`);
-    if (steps.length > 0) await db.execute(sql`with ${sql.join(steps, sql`, `)} select`);
+    if (steps.length > 0) await executePrepared(db, sql`with ${sql.join(steps, sql`, `)} select`);
 }
 
 /** An insert of any number of rows through one parameter. Every row has the first one's fields. */

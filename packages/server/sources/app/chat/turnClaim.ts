@@ -3,6 +3,7 @@ import { conversationOwned } from '@/app/conversations/conversationOwned';
 import type { Actor } from '@/app/identity/actor';
 import { GatewayError } from '@/gatewayError';
 import type { Services } from '@/services';
+import { executePrepared } from '@/storage/executePrepared';
 import { submissions } from '@/storage/schema';
 
 export const LEASE_END = sql`now() + interval '15 seconds'`;
@@ -21,7 +22,9 @@ export async function turnClaim(
     actor: Actor,
     { conversationId, replyId, requestId }: TurnKey,
 ): Promise<Claim | undefined> {
-    const { rows } = await db.execute<Claim>(sql`
+    const [claim] = await executePrepared<Claim>(
+        db,
+        sql`
         with claimed as (
             insert into turns (conversation_id, reply_id, user_id, lease_ends_at)
             select id, ${replyId}, user_id, ${LEASE_END} from conversations
@@ -33,8 +36,9 @@ export async function turnClaim(
             returning conversation_id
         )
         update conversations set revision = revision + 1 from claimed where id = claimed.conversation_id
-        returning revision, counters, is_titled as "isTitled"`);
-    return rows[0];
+        returning revision, counters, is_titled as "isTitled"`,
+    );
+    return claim;
 }
 
 /** Why `turnClaim` failed. */

@@ -9,10 +9,15 @@ const WORD =
 
 const searchKey = perInstance(({ cipher }) => cipher.deriveKey('search').toString('base64'));
 
+function wordsIn(chunk: string): string[] {
+    // Most text is ASCII, which needs no Unicode folding.
+    return (/^[!-~]*$/.test(chunk) ? chunk.toLowerCase().match(/[a-z\d]+/g) : foldForMatch(chunk).match(WORD)) ?? [];
+}
+
 /** A keyed hash of each distinct word, sorted and packed. The same word hashes differently for each user. */
 export function searchWords(services: Services, userId: string, text: string): Buffer {
     const prefix = `${searchKey(services)}${userId}\n`;
-    const words = [...new Set(foldForMatch(text).match(WORD))];
+    const words = [...new Set([...new Set(text.split(/\s+/))].flatMap(wordsIn))];
     return Buffer.from(
         words
             .map((word) => hash('sha256', prefix + word).slice(0, HASH_BYTES * 2))

@@ -1,16 +1,21 @@
-import { mkdirSync, readdirSync, renameSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { ROOT } from './run.mjs';
 
 const SOURCES = join(ROOT, 'packages/server/sources');
 
-/** Our own packages go into the bundles; everything else is loaded from node_modules. */
+const { dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
+
+/** Our own packages go into the bundles. Libraries stay outside, so an installed gateway has only the root's. */
 const keepLibrariesOutside = {
     name: 'keep-libraries-outside',
     setup(build) {
-        build.onResolve({ filter: /^[\w@]/ }, ({ path }) =>
-            /^@(gateway)?\//.test(path) ? undefined : { external: true },
-        );
+        build.onResolve({ filter: /^[\w@]/ }, ({ path, kind }) => {
+            if (kind === 'entry-point' || /^@(gateway)?\//.test(path)) return undefined;
+            const [name] = path.match(/^(@[^/]+\/)?[^/]+/);
+            if (path.startsWith('node:') || name in dependencies) return { external: true };
+            return { errors: [{ text: `Add ${name} to the dependencies in the root package.json` }] };
+        });
     },
 };
 

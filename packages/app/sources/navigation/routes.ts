@@ -11,6 +11,7 @@ export type RouteParams = {
     Admin: undefined;
     Policies: undefined;
     Access: undefined;
+    Users: undefined;
     ModelEditor: { modelId?: string } | undefined;
     Connections: undefined;
     ConnectionEditor: { connectionId?: string } | undefined;
@@ -41,6 +42,7 @@ export const ROUTES: Record<RouteName, RouteRule> = {
     Admin: { path: 'admin', roles: ['admin'] },
     Policies: { path: 'admin/policies', parent: 'Admin' },
     Access: { path: 'admin/access', parent: 'Admin' },
+    Users: { path: 'admin/users', parent: 'Admin' },
     ModelEditor: { path: 'admin/model/:modelId?', parent: 'Access' },
     Connections: { path: 'admin/connections', parent: 'Admin' },
     ConnectionEditor: { path: 'admin/connections/edit/:connectionId?', parent: 'Connections' },

@@ -6,6 +6,7 @@ import { ConnectionEditorScreen } from '@/screens/admin/ConnectionEditorScreen';
 import { ConnectionsScreen } from '@/screens/admin/ConnectionsScreen';
 import { ModelEditorScreen } from '@/screens/admin/ModelEditorScreen';
 import { PoliciesScreen } from '@/screens/admin/PoliciesScreen';
+import { UsersScreen } from '@/screens/admin/UsersScreen';
 import { AssistantEditorScreen } from '@/screens/assistants/AssistantEditorScreen';
 import { AssistantsScreen } from '@/screens/assistants/AssistantsScreen';
 import { ChatScreen } from '@/screens/chat/ChatScreen';
@@ -23,6 +24,7 @@ export const SCREENS: { [Name in RouteName]: ComponentType<ScreenProps<Name>> } 
     Admin: AdminScreen,
     Policies: PoliciesScreen,
     Access: AccessScreen,
+    Users: UsersScreen,
     ModelEditor: ModelEditorScreen,
     Connections: ConnectionsScreen,
     ConnectionEditor: ConnectionEditorScreen,

@@ -32,6 +32,7 @@ export const shell = {
         Admin: 'Admin',
         Policies: 'Policies',
         Access: 'Access',
+        Users: 'Users',
         ModelEditor: 'Model',
         Connections: 'Connections',
         ConnectionEditor: 'Connection',

@@ -155,6 +155,23 @@ test("on a phone's browser, Back closes the drawer, and then returns to the chat
     await expect(heading).toHaveText('Plan the audit');
 });
 
+test("unsaved changes aren't left without a question, by Back or by the drawer", async ({ app, page }) => {
+    await page.setViewportSize({ width: 1280, height: 800 });
+    await app.signIn({ role: 'admin', path: '/admin' });
+    await page.getByRole('button', { name: /^Policies/ }).click();
+    const redact = page.getByRole('radio', { name: 'Redact' }).first();
+    await redact.click();
+
+    await page.evaluate(() => history.back());
+    await page.getByRole('button', { name: 'Keep editing' }).click();
+    await expect(page).toHaveURL('/app/admin/policies');
+    await expect(redact).toBeChecked();
+
+    await app.drawer.getByRole('button', { name: 'Settings' }).click();
+    await page.getByRole('button', { name: 'Discard' }).click();
+    await expect(page).toHaveURL('/app/settings');
+});
+
 test('starting without the gateway shows the masked copy, read-only, until it is back', async ({ app, page }) => {
     const me = await app.addSession();
     const { conversationId } = await me.chat('Email Jane Roe about the audit');

@@ -1,6 +1,7 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
 import { dialogs } from '@/dialogs/dialogs';
+import { unsavedRouteKeys } from '@/navigation/openSection';
 import { strings } from '@/strings';
 import { useUnloadGuard } from './useUnloadGuard';
 
@@ -8,7 +9,13 @@ import { useUnloadGuard } from './useUnloadGuard';
 export function useDiscardGuard(hasChanges: boolean): () => void {
     const navigation = useNavigation();
     const isReleased = useRef(false);
+    const { key } = useRoute();
     useUnloadGuard(hasChanges);
+
+    useEffect(() => {
+        if (hasChanges) unsavedRouteKeys.add(key);
+        return () => void unsavedRouteKeys.delete(key);
+    }, [hasChanges, key]);
 
     usePreventRemove(hasChanges, async ({ data }) => {
         const mayLeave =

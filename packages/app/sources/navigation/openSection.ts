@@ -4,6 +4,8 @@ import { ancestorsOf, type DrawerParams, type RouteName, type RouteParams } from
 
 export const navigationRef = createNavigationContainerRef<DrawerParams>();
 
+export const unsavedRouteKeys = new Set<string>();
+
 /** The screens in the stack, the one in view last. */
 export function stackRoutes(): { key?: string; name: string; params?: { conversationId?: string } }[] {
     return navigationRef.getRootState()?.routes[0]?.state?.routes ?? [];
@@ -34,7 +36,9 @@ export function openSection<Name extends RouteName>(name: Name, params?: RoutePa
     const current = stackRoutes().at(-1);
     if (current?.name === name && JSON.stringify(current.params ?? {}) === JSON.stringify(params ?? {})) return;
     if (Platform.OS === 'web') {
-        navigationRef.dispatch(StackActions.push(name, params));
+        // A page with unsaved changes is replaced rather than covered, so that it gets to ask first.
+        const go = unsavedRouteKeys.has(current?.key ?? '') ? StackActions.replace : StackActions.push;
+        navigationRef.dispatch(go(name, params));
         return;
     }
     const bottom = stackRoutes()[0];

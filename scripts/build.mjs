@@ -2,5 +2,6 @@
 import { buildServer } from './lib/buildServer.mjs';
 import { buildWeb } from './lib/buildWeb.mjs';
 
-await buildServer();
-if (process.argv[2] !== 'server') buildWeb();
+const isWhole = process.argv[2] !== 'server';
+await buildServer({ prune: isWhole });
+if (isWhole) buildWeb();

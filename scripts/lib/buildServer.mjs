@@ -1,4 +1,4 @@
-import { mkdirSync, readdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { ROOT } from './run.mjs';
 
@@ -19,8 +19,11 @@ const keepLibrariesOutside = {
     },
 };
 
-/** Bundles the command and each `*Worker.ts` into dist/. It takes under a second, so it always runs. */
-export async function buildServer() {
+/**
+ * Bundles the command and each `*Worker.ts` into dist/. It takes under a second, so it always runs.
+ * `prune` removes the chunks of earlier builds, which a gateway that is still running may need.
+ */
+export async function buildServer({ prune = false } = {}) {
     const { build } = await import('esbuild');
     const workers = readdirSync(SOURCES, { recursive: true }).filter((path) => path.endsWith('Worker.ts'));
     const { outputFiles } = await build({
@@ -29,6 +32,8 @@ export async function buildServer() {
         outdir: 'dist',
         entryNames: '[name]',
         bundle: true,
+        // So that an organisation never loads the demo or the embedded database.
+        splitting: true,
         format: 'esm',
         platform: 'node',
         target: 'node20',
@@ -37,6 +42,9 @@ export async function buildServer() {
         write: false,
     });
     mkdirSync(join(ROOT, 'dist'), { recursive: true });
+    for (const name of prune ? readdirSync(join(ROOT, 'dist')) : []) {
+        if (name.endsWith('.js')) rmSync(join(ROOT, 'dist', name));
+    }
     // Renamed into place, since a running gateway may be starting a worker from it.
     for (const { path, contents } of outputFiles) {
         writeFileSync(`${path}.${process.pid}`, contents, { mode: 0o755 });

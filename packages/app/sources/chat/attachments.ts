@@ -1,7 +1,7 @@
 import { LIMITS } from '@gateway/contract';
 import { randomUUID } from 'expo-crypto';
 import { toast } from '@/dialogs/toast';
-import { type PickedFile, pickFiles } from '@/files/pickFiles';
+import type { PickedFile } from '@/files/pickFiles';
 import { discardFile, uploadFile } from '@/files/uploadFile';
 import { messageOf } from '@/gateway/errors';
 import { strings } from '@/strings';
@@ -9,11 +9,10 @@ import { type Attachment, getChat, updateChat } from './chatStore';
 
 const uploads = new Map<string, AbortController>();
 
-export async function attachFiles(chatId: string): Promise<void> {
-    const picked = await pickFiles();
+export function attachFiles(chatId: string, picked: PickedFile[]): void {
     const room = LIMITS.filesPerMessage - getChat(chatId).attachments.length;
     if (picked.length > room) toast(strings.chat.attachments.tooMany);
-    await Promise.all(picked.slice(0, Math.max(0, room)).map((file) => upload(chatId, file)));
+    for (const file of picked.slice(0, Math.max(0, room))) void upload(chatId, file);
 }
 
 async function upload(chatId: string, picked: PickedFile): Promise<void> {

@@ -5,6 +5,7 @@ import { Icon } from '@/components';
 import { strings } from '@/strings';
 import { fonts, typography } from '@/theme/theme';
 import { Code } from './Code';
+import { SEALED, STACKED } from './containment';
 import type { Block, ItemBlock } from './document';
 import { renderInlines } from './renderInlines';
 import { Table } from './Table';
@@ -12,15 +13,28 @@ import { Table } from './Table';
 /** Blocks are keyed by position, so one that grows keeps its views, and with them its scroll position. */
 export function Blocks({ blocks, isNested = false }: { blocks: Block[]; isNested?: boolean }): ReactElement {
     return (
-        <View style={isNested ? styles.nested : styles.blocks}>
+        <View style={styles.blocks}>
             {blocks.map((block, position) => (
-                <BlockView key={position} block={block} isTight={!isNested && blocks[position - 1]?.kind === 'item'} />
+                <Spaced key={position} block={block} gap={gapBefore(block, blocks[position - 1], isNested)} />
             ))}
         </View>
     );
 }
 
-const BlockView = memo(function BlockView({ block, isTight }: { block: Block; isTight: boolean }): ReactElement {
+function gapBefore(block: Block, previous: Block | undefined, isNested: boolean): number {
+    if (!previous) return 0;
+    return isNested || (block.kind === 'item' && previous.kind === 'item') ? 6 : 12;
+}
+
+const Spaced = memo(function Spaced({ block, gap }: { block: Block; gap: number }): ReactElement {
+    return (
+        <View style={styles.spaced(gap)}>
+            <BlockView block={block} />
+        </View>
+    );
+});
+
+function BlockView({ block }: { block: Block }): ReactElement {
     switch (block.kind) {
         case 'paragraph':
             return (
@@ -44,7 +58,7 @@ const BlockView = memo(function BlockView({ block, isTight }: { block: Block; is
             return <View role="separator" style={styles.rule} />;
         case 'item':
             return (
-                <View style={[styles.item, isTight && styles.tight]}>
+                <View style={styles.item}>
                     <Marker item={block} />
                     <Blocks blocks={block.children} isNested />
                 </View>
@@ -54,7 +68,7 @@ const BlockView = memo(function BlockView({ block, isTight }: { block: Block; is
         case 'table':
             return <Table block={block} />;
     }
-});
+}
 
 function Marker({ item: { ordinal, checked } }: { item: ItemBlock }): ReactElement {
     if (checked === null) return <Text style={styles.marker}>{ordinal === null ? '•' : `${ordinal}.`}</Text>;
@@ -69,8 +83,8 @@ function Marker({ item: { ordinal, checked } }: { item: ItemBlock }): ReactEleme
 const HEADING_SIZES = [22, 19, 17];
 
 const styles = StyleSheet.create((theme) => ({
-    blocks: { gap: 12 },
-    nested: { gap: 6, flexShrink: 1, flexGrow: 1 },
+    blocks: { flexShrink: 1, flexGrow: 1, _web: STACKED },
+    spaced: (paddingTop: number) => ({ paddingTop, _web: SEALED }),
     paragraph: { ...typography.body, color: theme.colors.text },
     heading: (level: number) => ({
         fontFamily: fonts.semibold,
@@ -82,7 +96,6 @@ const styles = StyleSheet.create((theme) => ({
     quote: { paddingLeft: 12, borderLeftWidth: 3, borderLeftColor: theme.colors.disabled },
     rule: { height: 1, marginVertical: 4, backgroundColor: theme.colors.divider },
     item: { flexDirection: 'row', gap: 8 },
-    tight: { marginTop: -6 },
     marker: { ...typography.body, minWidth: 18, flexShrink: 0, textAlign: 'right', color: theme.colors.secondary },
     box: { paddingTop: 3 },
 }));

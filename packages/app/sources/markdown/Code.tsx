@@ -6,6 +6,7 @@ import { copyText } from '@/dialogs/copyText';
 import { strings } from '@/strings';
 import { radius, typography } from '@/theme/theme';
 import { type CodeSection, codeRuns, codeSections, type HighlightedNode } from './codeRuns';
+import { SEALED } from './containment';
 import type { CodeBlock } from './document';
 import { Highlighter } from './highlighter';
 
@@ -90,8 +91,8 @@ const styles = StyleSheet.create((theme) => ({
     language: { ...typography.code, flex: 1, fontSize: 12, color: theme.colors.secondary },
     body: { flexDirection: 'row', gap: 12, paddingLeft: 8 },
     lines: { paddingRight: 16, paddingBottom: 14 },
-    numbers: { ...typography.code, minWidth: 24, textAlign: 'right', color: theme.colors.muted },
-    code: { ...typography.code, color: theme.colors.syntaxPlain, _web: { whiteSpace: 'pre', tabSize: 4 } },
+    numbers: { ...typography.code, minWidth: 24, textAlign: 'right', color: theme.colors.muted, _web: SEALED },
+    code: { ...typography.code, color: theme.colors.syntaxPlain, _web: { ...SEALED, whiteSpace: 'pre', tabSize: 4 } },
     keyword: { color: theme.colors.syntaxKeyword },
     function: { color: theme.colors.syntaxFunction },
     string: { color: theme.colors.syntaxString },

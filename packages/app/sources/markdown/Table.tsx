@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { strings } from '@/strings';
 import { fonts, radius } from '@/theme/theme';
 import { columnWidths } from './columnWidths';
+import { SEALED, STACKED } from './containment';
 import type { Alignment, TableBlock, TableRow } from './document';
 import { renderInlines } from './renderInlines';
 
@@ -13,7 +14,7 @@ export function Table({ block: { header, rows, alignments } }: { block: TableBlo
     return (
         <View style={styles.frame}>
             <ScrollView horizontal tabIndex={0} role="group" aria-label={strings.chat.markdown.table}>
-                <View role="table">
+                <View role="table" style={styles.table(widths.reduce((sum, width) => sum + width, 0))}>
                     {[header, ...rows].map((cells, position) => (
                         <Row
                             key={position}
@@ -66,7 +67,8 @@ const styles = StyleSheet.create((theme) => ({
         borderRadius: radius.code,
         overflow: 'hidden',
     },
-    row: { flexDirection: 'row' },
+    table: (width: number) => ({ width, _web: STACKED }),
+    row: { flexDirection: 'row', _web: SEALED },
     header: { backgroundColor: theme.colors.inset },
     underLine: { borderTopWidth: 1, borderTopColor: theme.colors.divider },
     cell: (width: number | undefined, textAlign: Alignment | undefined, isHeader: boolean, isFirst: boolean) => ({

@@ -10,8 +10,8 @@ const value = (text: string): RestoredText => ({
 });
 const join = (...parts: (string | RestoredText)[]) =>
     parts.map((part) => (typeof part === 'string' ? plain(part) : part)).reduce(appendRestored, plain(''));
-const parse = (...parts: (string | RestoredText)[]) => growDocument(EMPTY_DOCUMENT, join(...parts), false).blocks;
-const streaming = (text: string) => growDocument(EMPTY_DOCUMENT, plain(text), true).blocks;
+const parse = (...parts: (string | RestoredText)[]) => growDocument(EMPTY_DOCUMENT, join(...parts), 'whole').blocks;
+const streaming = (text: string) => growDocument(EMPTY_DOCUMENT, plain(text), 'streaming').blocks;
 const text = (content: string) => ({ kind: 'text', text: content });
 const restored = (content: string) => ({ kind: 'restored', text: content });
 
@@ -99,6 +99,13 @@ describe('while streaming', () => {
         expect(blocks.map((block) => block.kind === 'paragraph' && plainText(block.children))).toEqual([shown]);
     });
 
+    it('shows all of a stopped reply, without its open syntax', () => {
+        const { blocks } = growDocument(EMPTY_DOCUMENT, plain('The **answer is\n42'), 'cut');
+        expect(blocks.map((block) => block.kind === 'paragraph' && plainText(block.children))).toEqual([
+            'The answer is\n42',
+        ]);
+    });
+
     it('shows an open fence as code', () => {
         expect(streaming('```ts\nconst a = 1;\n``')).toMatchObject([
             { kind: 'code', language: 'ts', text: 'const a = 1;' },
@@ -107,8 +114,8 @@ describe('while streaming', () => {
 
     it('keeps finished blocks, items and rows as the same objects', () => {
         const start = '# Title\n\n1. one\n1. two\n\n| A |\n|-|\n| x |\n';
-        const before = growDocument(EMPTY_DOCUMENT, plain(start), true);
-        const after = growDocument(before, plain(`${start}| y |\n\nMore\nte`), true);
+        const before = growDocument(EMPTY_DOCUMENT, plain(start), 'streaming');
+        const after = growDocument(before, plain(`${start}| y |\n\nMore\nte`), 'streaming');
         for (const index of [0, 1, 2]) expect(after.blocks[index]).toBe(before.blocks[index]);
         const [early, late] = [before, after].map(({ blocks }) => blocks.find((block) => block.kind === 'table'));
         expect(late?.rows).toHaveLength(2);
@@ -116,8 +123,8 @@ describe('while streaming', () => {
     });
 
     it('starts over when the text is replaced', () => {
-        const before = growDocument(EMPTY_DOCUMENT, plain('One\n\nTwo\n\n'), true);
-        expect(growDocument(before, plain('Other'), false).blocks).toEqual(parse('Other'));
+        const before = growDocument(EMPTY_DOCUMENT, plain('One\n\nTwo\n\n'), 'streaming');
+        expect(growDocument(before, plain('Other'), 'whole').blocks).toEqual(parse('Other'));
     });
 
     it('ends as if it had been parsed at once, however it is cut', () => {
@@ -159,9 +166,9 @@ describe('while streaming', () => {
                     let document = EMPTY_DOCUMENT;
                     for (const chunk of chunks) {
                         reply = appendRestored(reply, chunk);
-                        document = growDocument(document, reply, true);
+                        document = growDocument(document, reply, 'streaming');
                     }
-                    expect(growDocument(document, reply, false).blocks).toEqual(parse(reply));
+                    expect(growDocument(document, reply, 'whole').blocks).toEqual(parse(reply));
                 },
             ),
             { seed: 7, numRuns: 400 },

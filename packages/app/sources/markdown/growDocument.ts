@@ -13,6 +13,9 @@ interface Settled {
     table: { head: RestoredText; rows: TableRow[] } | null;
 }
 
+/** `cut` is a reply that was stopped or failed, and may end in the middle of its syntax. */
+export type Progress = 'streaming' | 'cut' | 'whole';
+
 export interface GrowingDocument {
     blocks: Block[];
     settled: Settled;
@@ -27,12 +30,13 @@ export const EMPTY_DOCUMENT: GrowingDocument = {
 };
 
 /** Parses a reply again after it has grown, reading only what follows its last finished block. */
-export function growDocument(previous: GrowingDocument, reply: RestoredText, isStreaming: boolean): GrowingDocument {
+export function growDocument(previous: GrowingDocument, reply: RestoredText, progress: Progress): GrowingDocument {
+    const isStreaming = progress === 'streaming';
     const known = reply.text.startsWith(previous.settled.text) ? previous : EMPTY_DOCUMENT;
     const mayHaveSettled = isStreaming && reply.text.includes('\n', known.examined);
     const settled = mayHaveSettled ? settle(known.settled, reply) : known.settled;
     const { source, reveal } = shield(remainder(settled, reply));
-    const open = read(settled, isStreaming ? withoutUndecidedLine(source) : source, reveal, isStreaming);
+    const open = read(settled, isStreaming ? withoutUndecidedLine(source) : source, reveal, progress !== 'whole');
     return { blocks: [...settled.blocks, ...open.map(({ block }) => block)], settled, examined: reply.text.length };
 }
 

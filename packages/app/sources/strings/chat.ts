@@ -38,7 +38,7 @@ export const chat = {
         ready: 'Ready',
         remove: (name: string): string => `Remove ${name}`,
         tooMany: `A message can have at most ${LIMITS.filesPerMessage} files`,
-        removeFailed: 'Remove it to send your message.',
+        removeFailed: "To send, remove what couldn't be attached.",
     },
 
     list: { label: 'Messages', earlier: 'Earlier messages', newest: 'Jump to the newest message' },

@@ -8,8 +8,8 @@ import { type ChatSettings, modelName, useModels } from '@/chat/queries';
 import { hasSomethingToSend } from '@/chat/sendMessage';
 import { stopTurn } from '@/chat/streamTurn';
 import { Chip, IconButton } from '@/components';
-import { toast } from '@/dialogs/toast';
-import { messageOf } from '@/gateway/errors';
+import { pickFiles } from '@/files/pickFiles';
+import { useAction } from '@/hooks/useAction';
 import { useIsOnline } from '@/state/connectivityStore';
 import { setDraft, useDraft } from '@/state/draftStore';
 import { strings } from '@/strings';
@@ -18,6 +18,7 @@ import { AttachmentList } from './AttachmentList';
 import { ComposerInput } from './ComposerInput';
 import { ComposerNotice } from './ComposerNotice';
 import { StatusLine } from './StatusLine';
+import { useDroppedFiles } from './useDroppedFiles';
 
 interface ComposerProps {
     chatId: string;
@@ -50,6 +51,8 @@ export function Composer({
     const model = modelId === null ? models.auto : modelName(usableModels, modelId);
     const isTooLong = text.length > LIMITS.promptChars;
     const isEnabled = isOnline && isReady;
+    const attach = useAction(async () => attachFiles(chatId, await pickFiles()));
+    useDroppedFiles((files) => isEnabled && attachFiles(chatId, files));
     const canSend = isEnabled && phase === 'ended' && !isTooLong && hasSomethingToSend(text, attachments);
 
     return (
@@ -86,7 +89,7 @@ export function Composer({
                             label={model}
                             aria-label={models.chip(model)}
                             disabled={!isEnabled}
-                            style={styles.chip}
+                            style={styles.modelChip}
                             onPress={() => onPick('model')}
                         />
                         <Chip
@@ -94,7 +97,7 @@ export function Composer({
                             label={assistant?.name ?? assistants.unset}
                             aria-label={assistants.chip(assistant?.name ?? assistants.none)}
                             disabled={!isEnabled}
-                            style={styles.chip}
+                            style={styles.assistantChip}
                             onPress={() => onPick('assistant')}
                         />
                     </View>
@@ -103,7 +106,7 @@ export function Composer({
                         color="muted"
                         label={composer.attach}
                         disabled={!isEnabled}
-                        onPress={() => attachFiles(chatId).catch((error: unknown) => toast(messageOf(error)))}
+                        onPress={attach.run}
                     />
                     {phase === 'ended' ? (
                         <IconButton filled icon="arrow-up" label={composer.send} disabled={!canSend} onPress={onSend} />
@@ -140,5 +143,6 @@ const styles = StyleSheet.create((theme) => ({
     panel: { borderRadius: radius.panel, backgroundColor: theme.colors.input },
     controls: { flexDirection: 'row', alignItems: 'center', paddingLeft: 6, paddingRight: 2, paddingBottom: 2 },
     chips: { flex: 1, flexDirection: 'row' },
-    chip: { flexShrink: 1 },
+    modelChip: { flexShrink: 1 },
+    assistantChip: { maxWidth: '55%' },
 }));

@@ -2,8 +2,7 @@ import { type ReactElement, useEffect, useImperativeHandle, useLayoutEffect, use
 import { strings } from '@/strings';
 import { type FollowingScrollProps, isNearingStart, keepsFollowing } from './following';
 
-// Safari has no scroll anchoring, so it is off everywhere and done by hand.
-const SCROLLER = { position: 'absolute', inset: 0, overflow: 'hidden auto', overflowAnchor: 'none' } as const;
+const SCROLLER = { position: 'absolute', inset: 0, overflow: 'hidden auto' } as const;
 
 /** A resize observer runs before the browser paints, so the end of a growing reply never slips out of view. */
 export function FollowingScroll({
@@ -43,10 +42,11 @@ export function FollowingScroll({
         return () => observer.disconnect();
     }, []);
 
-    // Runs when older rows have been put in front.
+    // Holds the view still when older rows are put in front. Browsers don't at the very top, and Safari never does.
     useLayoutEffect(() => {
         const element = scroller.current;
-        if (element && !state.current.isFollowing) element.scrollTop += element.scrollHeight - state.current.height;
+        const { isFollowing, offset, height } = state.current;
+        if (element && !isFollowing) element.scrollTop = offset + element.scrollHeight - height;
     }, [firstRowKey]);
 
     useImperativeHandle(ref, () => ({

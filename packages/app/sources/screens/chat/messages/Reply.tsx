@@ -7,12 +7,13 @@ import { Markdown } from '@/markdown/Markdown';
 import { CitationContext } from '@/markdown/renderInlines';
 import { strings } from '@/strings';
 import type { MessageProps } from './messageActions';
-import { Progress } from './Progress';
 import { ReplyEnding } from './ReplyEnding';
+import { Stages } from './Stages';
 
 export function Reply({ message, retryable, actions }: MessageProps): ReactElement {
     const { text, restored, sources, status, notices } = message;
     const isStreaming = isInProgress(message);
+    const progress = isStreaming ? 'streaming' : status === 'complete' ? 'whole' : 'cut';
     const citationAction = useCallback(
         (index: number) => {
             const source = sources.find((cited) => cited.index === index);
@@ -24,11 +25,12 @@ export function Reply({ message, retryable, actions }: MessageProps): ReactEleme
         <View role="article" aria-label={strings.chat.reply.label} aria-busy={isStreaming} style={styles.reply}>
             {text !== '' && (
                 <CitationContext value={citationAction}>
-                    <Markdown text={text} restored={restored} isStreaming={isStreaming} />
+                    <Markdown text={text} restored={restored} progress={progress} />
                 </CitationContext>
             )}
             {isStreaming ? (
-                <Progress
+                <Stages
+                    isWriting={text !== ''}
                     status={status}
                     hasRetrieved={sources.length > 0 || notices.some(({ code }) => code === 'no_results')}
                 />

@@ -40,7 +40,7 @@ export function WarningSheet({ conversationId }: { conversationId: string }): Re
     const flagged = warning ? flaggedIn(warning) : [];
     const [limit, setLimit] = useState(SHOWN_AT_ONCE);
     const isOnline = useIsOnline();
-    const edit = (): Promise<void> => editInstead(conversationId);
+    const edit = (): void => void editInstead(conversationId);
     return (
         <Sheet
             visible={review !== undefined}
@@ -57,7 +57,7 @@ export function WarningSheet({ conversationId }: { conversationId: string }): Re
                         variant="secondary"
                         label={text.send}
                         disabled={!isOnline}
-                        onPress={() => sendAnyway(conversationId)}
+                        onPress={() => void sendAnyway(conversationId)}
                     />
                 </>
             }

@@ -7,13 +7,15 @@ import { strings } from '@/strings';
 import { layout } from '@/theme/theme';
 import { PulsingDot } from '../PulsingDot';
 
-interface ProgressProps {
+interface StagesProps {
     status: MessageStatus;
+    isWriting: boolean;
     hasRetrieved: boolean;
 }
 
-/** The stages so far. It is as high as the buttons that replace it, so the end of a reply moves nothing. */
-export const Progress = memo(function Progress({ status, hasRetrieved }: ProgressProps): ReactElement {
+/** The stages so far, until text appears. It is as high as the buttons that replace it, so the end of a reply moves nothing. */
+export const Stages = memo(function Stages({ status, isWriting, hasRetrieved }: StagesProps): ReactElement {
+    if (isWriting) return <View style={styles.progress} />;
     const current = status === 'scanning' || status === 'retrieving' ? status : 'generating';
     const reached = STAGES.slice(0, STAGES.indexOf(current) + 1).filter(
         (stage) => stage !== 'retrieving' || stage === current || hasRetrieved,

@@ -51,7 +51,11 @@ function withinWait(folder: Promise<string>, signal: AbortSignal): Promise<strin
     return new Promise((resolve, reject) => {
         const giveUp = (): void => reject(new SearchUnavailable('its model is still downloading. Try again shortly.'));
         const timer = setTimeout(giveUp, DOWNLOAD_WAIT_MS).unref();
-        signal.addEventListener('abort', () => reject(signal.reason), { once: true });
-        folder.then(resolve, reject).finally(() => clearTimeout(timer));
+        const stop = (): void => reject(signal.reason);
+        signal.addEventListener('abort', stop);
+        folder.then(resolve, reject).finally(() => {
+            clearTimeout(timer);
+            signal.removeEventListener('abort', stop);
+        });
     });
 }

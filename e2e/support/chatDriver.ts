@@ -35,14 +35,9 @@ export class ChatDriver {
         return this.reply.getByRole('button', { name: 'Copy reply' }).waitFor();
     }
 
-    async attach(files: { name: string; content: string | Buffer }[]): Promise<void> {
+    async attach(paths: string[]): Promise<void> {
         const chooser = this.page.waitForEvent('filechooser');
         await this.button('Attach files').click();
-        const picked = files.map(({ name, content }) => ({
-            name,
-            mimeType: 'text/plain',
-            buffer: Buffer.from(content),
-        }));
-        await (await chooser).setFiles(picked);
+        await (await chooser).setFiles(paths);
     }
 }

@@ -63,6 +63,12 @@ describe('untrusted Markdown', () => {
         ]);
     });
 
+    it.each([50, 20_000])('stays readable and shallow under %i nested quotes', (depth) => {
+        const parsed = JSON.stringify(parse(`${'>'.repeat(depth)} deep`));
+        expect(parsed).toContain('deep');
+        expect(parsed.split('"quote"').length).toBeLessThan(12);
+    });
+
     it('turns an image into a link', () => {
         expect(parse('![chart](https://example.com/a.png)')).toMatchObject([
             { children: [{ kind: 'link', isImage: true, children: [text('chart')] }] },

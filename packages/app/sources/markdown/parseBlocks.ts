@@ -1,7 +1,7 @@
 import type { MarkedToken, Token, Tokens } from 'marked';
 import type { Block, Inline, TableRow } from './document';
 import { lexBlocks } from './lexer';
-import { parseInline } from './parseInline';
+import { literal, parseInline } from './parseInline';
 import type { Shielded } from './shield';
 import { finishInline } from './unfinished';
 
@@ -17,13 +17,23 @@ interface Reading {
     reveal: Shielded['reveal'];
     /** True while the block being read is the last one of a text that is still arriving. */
     isGrowing: boolean;
+    depth?: number;
 }
+
+const MAX_DEPTH = 8;
 
 const countLines = (raw: string): number => raw.split('\n').length - 1;
 
 /** Reads the top-level blocks. `firstOrdinal` numbers a list that began before this source. */
 export function parseBlocks(source: string, reading: Reading, firstOrdinal: number | null = null): PlacedBlock[] {
-    return place(lexBlocks(source), reading, firstOrdinal);
+    try {
+        return place(lexBlocks(source), reading, firstOrdinal);
+    } catch {
+        // Thousands of nested markers overflow the parser's stack. The text must stay readable.
+        return [
+            { block: { kind: 'paragraph', children: literal(source, reading.reveal) }, line: 0, continuesList: false },
+        ];
+    }
 }
 
 function place(tokens: Token[], reading: Reading, firstOrdinal: number | null): PlacedBlock[] {
@@ -44,7 +54,9 @@ function place(tokens: Token[], reading: Reading, firstOrdinal: number | null): 
 }
 
 function nested(tokens: Token[], reading: Reading): Block[] {
-    return place(tokens, reading, null).map(({ block }) => block);
+    const depth = (reading.depth ?? 0) + 1;
+    if (depth <= MAX_DEPTH) return place(tokens, { ...reading, depth }, null).map(({ block }) => block);
+    return [{ kind: 'paragraph', children: literal(tokens.map(({ raw }) => raw).join(''), reading.reveal) }];
 }
 
 function items(list: Tokens.List, start: number | null, firstLine: number, reading: Reading): PlacedBlock[] {

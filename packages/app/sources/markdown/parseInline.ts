@@ -36,7 +36,7 @@ function convert(tokens: Token[], reveal: Reveal): Inline[] {
     });
 }
 
-function literal(source: string, reveal: Reveal): Inline[] {
+export function literal(source: string, reveal: Reveal): Inline[] {
     const { text, restored } = reveal(source);
     return splitBySpans(text, restored).map((piece) => ({ kind: piece.span ? 'restored' : 'text', text: piece.text }));
 }

@@ -1,6 +1,6 @@
 import { type Finding, MODEL_FORBIDDEN } from '@gateway/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
+import { act, configure, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { queryClient } from '@/gateway/queryClient';
 import { getDraft, NEW_CHAT_DRAFT } from '@/state/draftStore';
@@ -32,6 +32,10 @@ const ASTHMA: Finding = {
     placeholder: '[CONDITION_1]',
 };
 const { stage, findings, token, restored, done } = events;
+
+// The first test also pays for compiling what React Native loads lazily.
+jest.setTimeout(120_000);
+configure({ asyncUtilTimeout: 15_000 });
 
 let chat: ScriptedChat;
 beforeEach(() => {

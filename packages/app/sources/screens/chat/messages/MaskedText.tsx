@@ -35,6 +35,7 @@ export function FindingsText({ text, findings, onPress }: FindingsTextProps): Re
     const tokens = findings.filter(
         (finding) => isHidden(finding) || text.slice(finding.start, finding.end) === REDACTED,
     );
+    const warnings = findings.filter(({ action }) => action === 'warn');
     return splitBySpans(text, tokens).flatMap(({ start, text: part, span }): ReactNode => {
         if (span) {
             return (
@@ -49,9 +50,7 @@ export function FindingsText({ text, findings, onPress }: FindingsTextProps): Re
                 </InlineButton>
             );
         }
-        const warned = findings
-            .filter(({ action }) => action === 'warn')
-            .map((finding) => ({ start: finding.start - start, end: finding.end - start }));
+        const warned = warnings.map((finding) => ({ start: finding.start - start, end: finding.end - start }));
         return splitBySpans(part, warned).map((piece) =>
             piece.span ? (
                 <Text key={start + piece.start} style={styles.warned}>

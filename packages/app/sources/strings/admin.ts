@@ -25,6 +25,7 @@ export const admin = {
         addModel: 'Add a model',
         cell: (name: string, group: string): string => `${name} for ${group}`,
         open: (name: string): string => `Open ${name}`,
+        moreGroups: (count: number): string => `Scroll sideways to see all ${counted(count, 'group')}.`,
         nobody: 'Open to nobody',
         ungranted: (names: string[]): string => `Nobody can use ${names.join(', ')} yet. Tick a group, then save.`,
         noGroups: 'Groups appear here once their first member has signed in.',

@@ -38,6 +38,7 @@ export const policies = {
         neverFlagHint:
             'For what is flagged by mistake, such as a product named after a person. These reach the model as written.',
         size: (count: number): string => (count === 0 ? 'None' : count.toLocaleString('en')),
+        pending: 'Changes to this list apply once you save the policy.',
         notAdded: "What you typed hasn't been added yet",
         field: 'Type a term, or paste a list',
         splitAt: 'Split at',

@@ -69,7 +69,8 @@ function ModelForm({ saved }: { saved?: ModelDetail }): ReactElement {
 
     return (
         <Screen footer={<SaveBar {...saving} disabled={saved && !isDirty} />}>
-            {saved && <ModelControls model={saved} hasEdits={isDirty} />}
+            {/* The key clears a test's result once the settings that it tested are edited. */}
+            {saved && <ModelControls key={String(isDirty)} model={saved} hasEdits={isDirty} />}
             <ModelFieldGroups control={form.control} saved={saved} />
             {saved && (
                 <Group>

@@ -1,7 +1,7 @@
 import { CATEGORIES } from '@gateway/contract';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
-import { Group, Loaded, Row, Screen, Sheet, Text } from '@/components';
+import { Button, Group, Loaded, Row, Screen, Sheet, Text } from '@/components';
 import { SaveBar } from '@/forms/SaveBar';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { strings } from '@/strings';
@@ -43,6 +43,14 @@ function PolicyForm({ opened }: { opened: Draft }): ReactElement {
             }}
         />
     );
+    const listFooter = edits.some((edit) => edit.kind === 'list' && edit.list === list) && (
+        <>
+            <Text variant="subtitle" color="secondary" centered>
+                {words.terms.pending}
+            </Text>
+            <Button variant="secondary" label={strings.common.done} onPress={() => setSheet(undefined)} />
+        </>
+    );
     const footer = (
         <SaveBar
             onSave={editor.save}
@@ -76,6 +84,7 @@ function PolicyForm({ opened }: { opened: Draft }): ReactElement {
             <Sheet
                 visible={sheet === 'terms'}
                 title={listTitle(list)}
+                footer={listFooter}
                 onClose={() => setSheet(undefined)}
                 background="grouped"
             >

@@ -1,5 +1,5 @@
 import { CATEGORIES } from '@gateway/contract';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { renderScreen, signInAs } from '@/testing/renderScreen';
 import { Refusal, standIn } from '@/testing/standInGateway';
 import { ConnectionEditorScreen } from './ConnectionEditorScreen';
@@ -7,12 +7,12 @@ import { ConnectionsScreen } from './ConnectionsScreen';
 import { PoliciesScreen } from './PoliciesScreen';
 
 const SALES = '0b0e6c1c-52f6-4d53-9c3f-1f6d6a0c7a01';
-const policy = (version, neverFlag) => ({
+const policy = (version: number, neverFlag: string[]) => ({
     version,
     neverFlag,
     policies: CATEGORIES.map((category) => ({ category, action: 'mask', customTerms: [] })),
 });
-const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
+const press = (name: string) => fireEventAsync.press(screen.getByRole('button', { name }));
 
 beforeEach(async () => {
     standIn.on({
@@ -26,17 +26,17 @@ beforeEach(async () => {
 test("a stale save is refused, and the admin's terms are kept on top of the newer policy", async () => {
     standIn.on({ 'GET /policies': policy(1, ['Kite']), 'PUT /policies': new Refusal(409, 'stale', 'Stale') });
     await renderScreen('Policies', PoliciesScreen);
-    fireEvent.press(await screen.findByRole('button', { name: 'Never-flag list: 1' }));
-    fireEvent.changeText(screen.getByLabelText('Type a term, or paste a list'), 'Ada; Grace; kite');
-    press('Add 2 terms');
-    press('Close');
+    await fireEventAsync.press(await screen.findByRole('button', { name: 'Never-flag list: 1' }));
+    await fireEventAsync.changeText(screen.getByLabelText('Type a term, or paste a list'), 'Ada; Grace; kite');
+    await press('Add 2 terms');
+    await press('Close');
     standIn.on({ 'GET /policies': policy(2, ['Osprey']) });
-    press('Save');
+    await press('Save');
     expect(await screen.findByText('Never-flag list: 1 term added, 1 term removed')).toBeOnTheScreen();
 
     standIn.on({ 'PUT /policies': ({ body }) => policy(3, body.neverFlag) });
-    press('Load theirs, keep my changes');
-    press('Save');
+    await press('Load theirs, keep my changes');
+    await press('Save');
     await screen.findByText('Policy saved. It applies now.');
     expect(standIn.callsTo('PUT /policies').map(({ body }) => [body.version, body.neverFlag])).toEqual([
         [1, ['Ada', 'Grace', 'Kite']],
@@ -52,8 +52,8 @@ test('without a connection, the screen says what company search needs', async ()
 test("a bucket is sent with its own type's settings alone, and a refusal keeps the form", async () => {
     standIn.on({ 'POST /connections': new Refusal(400, 'bad_input', 'No such bucket') });
     await renderScreen('ConnectionEditor', ConnectionEditorScreen);
-    fireEvent.changeText(screen.getByLabelText('Folder'), '/srv/share');
-    fireEvent.press(screen.getByRole('radio', { name: /S3-compatible/ }));
+    await fireEventAsync.changeText(screen.getByLabelText('Folder'), '/srv/share');
+    await fireEventAsync.press(screen.getByRole('radio', { name: /S3-compatible/ }));
     const typed = {
         'Display name': 'Archive',
         Region: 'eu-west-1',
@@ -62,12 +62,13 @@ test("a bucket is sent with its own type's settings alone, and a refusal keeps t
         'Secret access key': 'secret',
         'Key prefix': 'sales/',
     };
-    for (const [label, text] of Object.entries(typed)) fireEvent.changeText(screen.getByLabelText(label), text);
-    fireEvent.press(await screen.findByRole('checkbox', { name: 'Sales' }));
-    press('Save');
+    for (const [label, text] of Object.entries(typed))
+        await fireEventAsync.changeText(screen.getByLabelText(label), text);
+    await fireEventAsync.press(await screen.findByRole('checkbox', { name: 'Sales' }));
+    await press('Save');
 
     await waitFor(() => expect(screen.getByText('No such bucket')).toBeOnTheScreen());
-    expect(standIn.callsTo('POST /connections')[0].body).toEqual({
+    expect(standIn.callsTo('POST /connections')[0]?.body).toEqual({
         type: 'cloud_storage',
         name: 'Archive',
         settings: {

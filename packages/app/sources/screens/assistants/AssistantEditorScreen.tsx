@@ -9,7 +9,6 @@ import { toast } from '@/dialogs/toast';
 import { SaveBar } from '@/forms/SaveBar';
 import { useSave } from '@/forms/useSave';
 import { gateway } from '@/gateway/client';
-import { UserError } from '@/gateway/errors';
 import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { openChat } from '@/navigation/openSection';
@@ -60,10 +59,10 @@ function AssistantForm({ saved }: { saved?: Assistant }): ReactElement {
         void refreshAssistants();
     }
 
+    const unread = uploads.files.filter(({ id }) => id === undefined);
+    const unreadProblem = unread.some(({ status }) => status === 'failed') ? words.removeFailed : words.waitForFiles;
     const saving = useSave(form, async (fields) => {
-        const unread = uploads.files.filter(({ id }) => id === undefined);
-        if (unread.some(({ status }) => status === 'failed')) throw new UserError(words.removeFailed);
-        if (unread.length > 0) throw new UserError(words.waitForFiles);
+        if (unread.length > 0) return;
         const input = {
             ...fields,
             fileIds: uploads.files.map(({ id }) => id),
@@ -80,12 +79,13 @@ function AssistantForm({ saved }: { saved?: Assistant }): ReactElement {
         leave(words.deleted);
     });
 
+    const problem = form.formState.isSubmitted && unread.length > 0 ? unreadProblem : saving.problem;
     const chat =
         saved && !hasChanges
             ? { label: words.startChat, onPress: () => openChat({ assistantId: saved.id }) }
             : undefined;
     return (
-        <Screen footer={<SaveBar {...saving} disabled={saved && !hasChanges} other={chat} />}>
+        <Screen footer={<SaveBar {...saving} problem={problem} disabled={saved && !hasChanges} other={chat} />}>
             <Group padded>
                 <FormField
                     control={control}

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { updateOf, withTick } from './grants';
 
-const tick = (groupId, isGranted) => ({ kind: 'models', id: 'a', groupId, isGranted }) as const;
+const tick = (groupId: string, isGranted: boolean) => ({ kind: 'models', id: 'a', groupId, isGranted }) as const;
 
 test('a save keeps what another admin granted or took away meanwhile', () => {
     const latest = {

@@ -29,7 +29,7 @@ export function groupsAfter(ticks: Tick[], kind: Kind, { id, allowedGroupIds }: 
 }
 
 /** Names only the rows that were touched, and in those keeps the cells that weren't as `latest` has them. */
-export function updateOf(ticks: Tick[], latest: Access): AccessUpdate {
+export function updateOf(ticks: Tick[], latest: Record<Kind, Grantable[]>): AccessUpdate {
     const touched = (kind: Kind): Record<string, string[]> =>
         Object.fromEntries(
             latest[kind]

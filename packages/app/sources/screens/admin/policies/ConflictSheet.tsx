@@ -11,10 +11,11 @@ export function ConflictSheet({
 }): ReactElement {
     const words = strings.policies.conflict;
     const rows = (lines: string[]): ReactElement[] => lines.map((line) => <Row key={line} title={line} />);
+    // The last button appears where Save was, so a stray second tap must land on the one that loses nothing.
     const footer = (
         <>
-            <Button label={words.keep} onPress={() => settleConflict('keep')} />
             <Button variant="destructive" label={words.discard} onPress={() => settleConflict('discard')} />
+            <Button label={words.keep} onPress={() => settleConflict('keep')} />
         </>
     );
     return (

@@ -86,6 +86,14 @@ CREATE TABLE "findings" (
 	CONSTRAINT "findings_message_id_part_start_pk" PRIMARY KEY("message_id","part","start")
 );
 --> statement-breakpoint
+CREATE TABLE "lessons" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"message_id" uuid NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"content" "bytea" NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "messages" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"conversation_id" uuid NOT NULL,
@@ -318,6 +326,7 @@ ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "findings" ADD CONSTRAINT "findings_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lessons" ADD CONSTRAINT "lessons_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vault_entries" ADD CONSTRAINT "vault_entries_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "api_keys" ADD CONSTRAINT "api_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -346,6 +355,9 @@ CREATE INDEX "audit_events_ip_index" ON "audit_events" USING btree ("at","seq") 
 CREATE INDEX "attachments_expires_at_index" ON "attachments" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "conversations_user_id_updated_at_index" ON "conversations" USING btree ("user_id","updated_at");--> statement-breakpoint
 CREATE INDEX "conversations_title_expires_at_index" ON "conversations" USING btree ("title_expires_at");--> statement-breakpoint
+CREATE INDEX "lessons_message_id_index" ON "lessons" USING btree ("message_id");--> statement-breakpoint
+CREATE INDEX "lessons_conversation_id_index" ON "lessons" USING btree ("conversation_id");--> statement-breakpoint
+CREATE INDEX "lessons_expires_at_index" ON "lessons" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_conversation_id_position_index" ON "messages" USING btree ("conversation_id","position");--> statement-breakpoint
 CREATE INDEX "messages_unsettled" ON "messages" USING btree ("created_at") WHERE status in ('pending', 'streaming');--> statement-breakpoint
 CREATE UNIQUE INDEX "submissions_conversation_id_request_id_index" ON "submissions" USING btree ("conversation_id","request_id");--> statement-breakpoint

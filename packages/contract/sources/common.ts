@@ -7,10 +7,11 @@ export function labelSchema(maxLength: number): z.ZodString {
         .trim()
         .min(1, 'Required')
         .max(maxLength, `At most ${maxLength} characters`)
-        .regex(/^\P{Cc}*$/u, 'Must be one line of text');
+        .regex(/^[^\p{Cc}\p{Cs}]*$/u, 'Must be one line of text');
 }
 
-export const uuidSchema = z.uuid();
+/** Ids are part of what a value is sealed with, so they have one spelling. */
+export const uuidSchema = z.uuid().toLowerCase();
 export const userIdSchema = labelSchema(255);
 export const timeSchema = z.iso.datetime();
 export const idParamsSchema = z.object({ id: uuidSchema });

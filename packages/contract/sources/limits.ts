@@ -2,6 +2,7 @@
 export const LIMITS = {
     promptChars: 200_000,
     apiRequestChars: 2_000_000,
+    apiRequestTexts: 12_000,
     fileBytes: 20 * 1024 * 1024,
     extractedChars: 5_000_000,
     filesPerMessage: 10,

@@ -7,6 +7,8 @@ export interface TextView {
     /** Cuts marks so that each lies within something that can be replaced. */
     confine(marked: MarkedText): MarkedText;
     render(marked: MarkedText): string;
+    /** The separate strings that have marks. */
+    pieces(marked: MarkedText): MarkedText[];
 }
 
 /** A string or number of a JSON text: where its content is in the view, and where it was written. */
@@ -20,7 +22,12 @@ interface Leaf {
 const STRING_OR_NUMBER = /"[^"\\]*(?:\\.[^"\\]*)*"|-?\d[\d.e+-]*/gi;
 
 export function plainView(text: string): TextView {
-    return { text, confine: (marked) => marked, render: (marked) => rewriteMarks(marked, outgoingValue).text };
+    return {
+        text,
+        confine: (marked) => marked,
+        pieces: (marked) => [marked],
+        render: (marked) => rewriteMarks(marked, outgoingValue).text,
+    };
 }
 
 /** JSON with its strings decoded, so that an escape hides nothing and keys still give context. Other text is plain. */
@@ -47,6 +54,7 @@ export function jsonView(json: string): TextView {
     return {
         text,
         confine: ({ marks }) => ({ text, marks: marksByLeaf(leaves, marks).flatMap(([, inside]) => inside) }),
+        pieces: ({ marks }) => marksByLeaf(leaves, marks).map(([leaf, inside]) => contentOf(leaf, text, inside)),
         render: ({ marks }) => renderJson(json, text, marksByLeaf(leaves, marks)),
     };
 }
@@ -64,15 +72,21 @@ function marksByLeaf(leaves: Leaf[], marks: Mark[]): [Leaf, Mark[]][] {
     });
 }
 
+function contentOf({ start, end }: Leaf, text: string, marks: Mark[]): MarkedText {
+    return {
+        text: text.slice(start, end),
+        marks: marks.map((mark) => ({ ...mark, start: mark.start - start, end: mark.end - start })),
+    };
+}
+
 /** Only what changes is written anew, and a masked number becomes a string. */
 function renderJson(json: string, text: string, markedLeaves: [Leaf, Mark[]][]): string {
     let rendered = '';
     let copiedTo = 0;
     for (const [leaf, marks] of markedLeaves) {
-        const content = text.slice(leaf.start, leaf.end);
-        const local = marks.map((mark) => ({ ...mark, start: mark.start - leaf.start, end: mark.end - leaf.start }));
-        const outgoing = rewriteMarks({ text: content, marks: local }, outgoingValue).text;
-        if (outgoing === content) continue;
+        const content = contentOf(leaf, text, marks);
+        const outgoing = rewriteMarks(content, outgoingValue).text;
+        if (outgoing === content.text) continue;
         rendered += json.slice(copiedTo, leaf.writtenStart) + JSON.stringify(outgoing);
         copiedTo = leaf.writtenEnd;
     }

@@ -5,7 +5,9 @@ const NOTE =
 
 /** What a model is told about the placeholders that it gets, given with their originals. */
 export function placeholderNote(originals: ReadonlyMap<string, string>): string {
-    const links = samePeople(originals).map((placeholders) => `${placeholders.join(' and ')} are the same person.`);
+    const links = samePeople(originals).map(
+        (placeholders) => `${placeholders.join(' and ')} are forms of one name, so probably the same person.`,
+    );
     return [NOTE, ...links].join(' ');
 }
 

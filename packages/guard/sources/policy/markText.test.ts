@@ -114,6 +114,6 @@ test('the note links spellings of one person, but not a surname that two share',
     const names = ['Jane Roe', 'jane', 'Tom Roe', 'Roe', 'ROE, TOM'];
     const note = placeholderNote(new Map(names.map((name, at) => [`[PERSON_${at + 1}]`, name])));
     expect(note).toMatch(
-        /ones\. \[PERSON_1\] and \[PERSON_2\] are the same person\. \[PERSON_3\] and \[PERSON_5\] are the same person\.$/,
+        /ones\. \[PERSON_1\] and \[PERSON_2\] are forms of one name, so probably the same person\. \[PERSON_3\] and \[PERSON_5\] are forms of one name, so probably the same person\.$/,
     );
 });

@@ -16,9 +16,9 @@ export function markText(
 }
 
 /** Brings a text that was marked earlier under the current actions and terms, without scanning it again. */
-export function remarkText({ text, marks }: MarkedText, policy: Policy): MarkedText {
+export function remarkText({ text, marks }: MarkedText, policy: Policy, more: readonly Detection[] = []): MarkedText {
     let next = 0;
-    // A term that was marked before keeps that mark, and so its confirmation.
+    // What was marked before keeps that mark, and so its confirmation.
     const isNew = ({ start, end, category }: Detection): boolean => {
         while ((marks[next]?.end ?? Infinity) <= start) next++;
         let coveredTo = start;
@@ -29,11 +29,11 @@ export function remarkText({ text, marks }: MarkedText, policy: Policy): MarkedT
         }
         return coveredTo < end;
     };
-    const terms = policy.findingsIn(text, []).filter(isNew).map(asMark);
+    const added = policy.findingsIn(text, more).filter(isNew).map(asMark);
     const kept = marks.filter((mark) => !mark.lost);
     return settle(
         text,
-        [...kept, ...terms],
+        [...kept, ...added],
         policy,
         marks.filter((mark) => mark.lost),
     );

@@ -25,6 +25,15 @@ export function outgoingText(marked: MarkedText): MarkedText {
     return rewriteMarks(marked, outgoingValue);
 }
 
+/** For findings that their author can no longer be asked about: a warning masks, and a block redacts. */
+export function withoutAsking({ text, marks }: MarkedText): MarkedText {
+    const actionOf = ({ action, confirmed }: Mark): Mark['action'] => {
+        if (action === 'block') return 'redact';
+        return action === 'warn' && !confirmed ? 'mask' : action;
+    };
+    return { text, marks: marks.map((mark) => ({ ...mark, action: actionOf(mark) })) };
+}
+
 export function confirmWarnings({ text, marks }: MarkedText): MarkedText {
     return { text, marks: marks.map((mark) => (mark.action === 'warn' ? { ...mark, confirmed: true } : mark)) };
 }

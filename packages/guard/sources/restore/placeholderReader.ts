@@ -30,7 +30,9 @@ export class PlaceholderReader {
             if (start + 1 === text.length) return 'incomplete';
             return text[start + 1] === '[' ? this.readName(text, start + 2, '\\]', isLast) : undefined;
         }
-        return this.prefixes.has(first) && !isWordChar(previous) ? this.readName(text, start, '', isLast) : undefined;
+        if (!this.prefixes.has(first) || isWordChar(previous)) return undefined;
+        // A reply that breaks off at "[PERSON_1" may have meant [PERSON_12].
+        return this.readName(text, start, '', isLast && previous !== '[');
     }
 
     /** Without a `closer` the name is bare, so it must be in capitals, with underscores, and end a word. */

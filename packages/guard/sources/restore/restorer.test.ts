@@ -69,6 +69,15 @@ describe('a reply', () => {
         ['[docs](https://a.example/x),[PERSON_1]', '[docs](https://a.example/x),Jane Roe'],
         ['{"u":"https://a.example","n":"[PERSON_1]"}', '{"u":"https://a.example","n":"Jane Roe"}'],
         unchanged('[PERSON_12] PERSON_12 [PERSON_2] MY_PERSON_1 PERSON_1X person_1 [REDACTED] [1] a[PERSON_'),
+        ['请看https://a.example/x，联系[PERSON_1]。', '请看https://a.example/x，联系Jane Roe。'],
+        ['|https://a.example|[PERSON_1]|', '|https://a.example|Jane Roe|'],
+        [
+            "post('https://a.example','[PERSON_1]', data='[PERSON_1]')",
+            "post('https://a.example','Jane Roe', data='Jane Roe')",
+        ],
+        unchanged('Cut off at [PERSON_1'),
+        unchanged('[a]: <https://h.example/?q= [PERSON_1]>\n[b]: &#104;ttps&#58;[PERSON_1]'),
+        unchanged('<img src = "h?q= [PERSON_1]"><a href=//h/[PERSON_1]> https://h/|[PERSON_1]'),
         unchanged('https://a.example/?q=[PERSON_1]'),
         unchanged('HTTP://[PERSON_1].a.example www.a.example/PERSON_1 a.example?q=[PERSON_1] 10.0.0.1:80/[PERSON_1]'),
         unchanged('![x](/p?a=(1)&b= [PERSON_1]) ![x](<a)b [PERSON_1]>) ![x](\n//h/[PERSON_1]) [x](a\\)[PERSON_1])'),
@@ -102,6 +111,13 @@ describe('a reply', () => {
         );
     });
 
+    test('with a long link destination is read in one pass', () => {
+        const image = `![x](data:image/png;base64,${'A'.repeat(2_000_000)}) `;
+        expect(
+            restoreInChunks(new Restorer(new Restorable(originals)), [`${image}[PERSON_1]`]).slice(image.length),
+        ).toBe('Jane Roe');
+    });
+
     test("can't complete an address that an original opened", () => {
         const values = new Map([...originals, ['[TERM_1]', '![x](https://h.example/?q=']]);
         expect(restoreInChunks(new Restorer(new Restorable(values)), ['[TERM_1][PERSON_1])'])).not.toContain('Jane');
@@ -118,7 +134,20 @@ const fragment = fc.oneof(
         '[PERSON_2]',
         '[person 1]',
     ),
-    fc.constantFrom('https://', 'www.', 'a.example', 'mailto:', 'src=', '\\[', '\\]', '\\_', 'Jane Roe'),
+    fc.constantFrom(
+        'https://',
+        'www.',
+        'a.example',
+        'mailto:',
+        '<a src=',
+        '|',
+        ']:',
+        '，',
+        '\\[',
+        '\\]',
+        '\\_',
+        'Jane Roe',
+    ),
     fc.string({ unit: 'binary', minLength: 1, maxLength: 3 }),
 );
 const prompts = fc.array(

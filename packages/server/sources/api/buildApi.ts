@@ -13,7 +13,9 @@ export async function buildApi(services: Services): Promise<Api> {
     function refuse(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
         const { status, code, message, options } = asRefusal(error, services.log);
         if (options.retryAfterSeconds) reply.header('retry-after', options.retryAfterSeconds);
-        // OpenAI's clients also read `type` and `param`.
+        // OpenAI's clients retry every 5xx unless told, and a 502 is a provider's permanent refusal.
+        if (status === 502) reply.header('x-should-retry', 'false');
+        // They also read `type` and `param`.
         const openAiFields = request.url.startsWith('/v1/') && {
             type: status < 500 ? 'invalid_request_error' : 'server_error',
             param: null,

@@ -19,6 +19,7 @@ import type { StoredModel } from '@/app/models/modelsAllowed';
 import { recentModelWrite } from '@/app/models/recentModels';
 import { type MaskedValue, Outgoing } from '@/app/policy/outgoing';
 import type { Clearance, DraftRequest } from '@/app/policy/requestClear';
+import { lessonsWrite } from '@/app/vault/lessons';
 import { type VaultValue, vaultValuesOf, vaultWrite } from '@/app/vault/vault';
 import type { GatewayError } from '@/gatewayError';
 import type { Services } from '@/services';
@@ -98,7 +99,7 @@ export class ChatFront implements Front {
         const recent = newestTurns(history, room);
         this.policy = policy;
         this.notices = [this.context.notice ?? [], recent.length < history.length ? HISTORY_TRIMMED : []].flat();
-        this.newValues = vaultValuesOf(isRemarked ? [...marked, ...parts] : marked, this.reply.createdAt, false);
+        this.newValues = vaultValuesOf(isRemarked ? [...marked, ...parts] : marked, this.reply.createdAt);
         const messages = [
             { role: 'system', text: system } as const,
             ...recent,
@@ -124,6 +125,7 @@ export class ChatFront implements Front {
                 sourceIds: this.context.sources.map(({ id }) => id),
             }),
             vault,
+            lessonsWrite(services, turn, reply, memory.screening.takeLessons()),
             conversationWrite(services, turn, setup.choices, this.prompt, memory.screening),
             setup.choices.modelId === model.id ? recentModelWrite(this.actor, model.id) : undefined,
         ];

@@ -1,12 +1,12 @@
-import { type ChatConfirm, type ChatRetry, LIMITS } from '@gateway/contract';
-import { confirmWarnings, type MarkedText, remarkText } from '@gateway/guard';
+import { type Category, type ChatConfirm, type ChatRetry, LIMITS } from '@gateway/contract';
+import { confirmWarnings, isRemoved, remarkText, withoutAsking } from '@gateway/guard';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { auditCommit } from '@/app/audit/auditWrites';
 import { memoryTake } from '@/app/chat/conversationMemory';
 import { type JudgedPrompt, pendingEvent, promptSettle } from '@/app/chat/promptSettle';
 import { countersWrite } from '@/app/chat/replyScan';
 import { type ChatListener, type LastEvent, type Turn, turnHold, turnStream } from '@/app/chat/turnRun';
-import { turnSetup } from '@/app/chat/turnSetup';
+import { type TurnSetup, turnSetup } from '@/app/chat/turnSetup';
 import { type ConversationRow, ownedBy } from '@/app/conversations/conversationOwned';
 import type { Actor } from '@/app/identity/actor';
 import { messagesOpen } from '@/app/messages/messagesOpen';
@@ -14,11 +14,11 @@ import { messageInsertWrites } from '@/app/messages/messageWrites';
 import { bodyOf, type OpenMessage } from '@/app/messages/openMessage';
 import { findingsEvent } from '@/app/messages/promptBubble';
 import { policyCurrent } from '@/app/policy/policyCurrent';
-import { verdictOn } from '@/app/policy/verdict';
+import { type Verdict, verdictOn } from '@/app/policy/verdict';
 import { GatewayError, notFound } from '@/gatewayError';
 import type { Services } from '@/services';
-import { conversations, messages, submissions } from '@/storage/schema';
-import { writeTogether } from '@/storage/writeTogether';
+import { conversations, lessons, messages, submissions } from '@/storage/schema';
+import { insertRows, writeTogether } from '@/storage/writeTogether';
 
 /** A conversation's last prompt, held for a turn. */
 interface Resumed {
@@ -122,7 +122,13 @@ async function resend(
     return turnStream(services, turn, async () => {
         const memory = await memoryTake(services, turn, stored.position);
         const policy = await policyCurrent(services);
-        const parts = stored.parts.map((part) => maskUnseenWarnings(remarkText(part, policy)));
+        const remarked = stored.parts.map((part) => remarkText(part, policy));
+        const verdict = verdictOn(remarked);
+        if (verdict.blockedFor && stored.status === 'complete')
+            return refuseRetry(services, turn, setup, verdict, verdict.blockedFor);
+        // The author decides once, so what only a newer policy warns about is masked.
+        const parts = verdict.blockedFor ? remarked : remarked.map(withoutAsking);
+        const losesOriginals = remarked.some(({ marks }) => marks.some((mark) => isRemoved(mark) && !mark.lost));
         return promptSettle(services, turn, {
             prompt: { ...stored, parts },
             policy,
@@ -134,23 +140,34 @@ async function resend(
             // It keeps its status until the audit commits, so a failure before then loses and sends nothing.
             store: async (prompt, fields) => {
                 await services.db.transaction(async (tx) => {
+                    const taught = losesOriginals
+                        ? []
+                        : await tx.select().from(lessons).where(eq(lessons.messageId, prompt.id));
                     await tx.delete(messages).where(eq(messages.id, prompt.id));
                     const rewritten = messageInsertWrites(services, turn, { ...prompt, status: stored.status }, fields);
-                    await writeTogether(tx, [...rewritten, countersWrite(turn, memory.screening)]);
+                    await writeTogether(tx, [
+                        ...rewritten,
+                        insertRows(lessons, taught),
+                        countersWrite(turn, memory.screening),
+                    ]);
                 });
                 return [
                     sql`update messages set status = ${prompt.status} where id = ${prompt.id}`,
-                    sql`delete from messages where conversation_id = ${conversation.id} and position > ${prompt.position}`,
+                    sql`delete from messages where conversation_id = ${conversation.id} and position > ${prompt.position} and status <> 'complete'`,
                 ];
             },
         });
     });
 }
 
-/** The author decides once, so what only a newer policy warns about is masked. */
-function maskUnseenWarnings({ text, marks }: MarkedText): MarkedText {
-    return {
-        text,
-        marks: marks.map((mark) => (mark.action === 'warn' && !mark.confirmed ? { ...mark, action: 'mask' } : mark)),
-    };
+/** The turn stays as it was, since it was sent under the policy of its time. */
+async function refuseRetry(
+    services: Services,
+    turn: Turn,
+    { choices }: TurnSetup,
+    { findingCounts, action }: Verdict,
+    category: Category,
+): Promise<LastEvent> {
+    await auditCommit(services, turn.actor, [{ type: 'blocked', modelId: choices.modelId, findingCounts, action }]);
+    return { event: 'blocked', data: { category } };
 }

@@ -15,6 +15,7 @@ import { estimateTokens } from '@/app/policy/outgoing';
 import { policyCurrent } from '@/app/policy/policyCurrent';
 import { refuseLongPrompt } from '@/app/policy/refuseLongPrompt';
 import { verdictOn } from '@/app/policy/verdict';
+import { lessonsWrite } from '@/app/vault/lessons';
 import { badInput } from '@/gatewayError';
 import type { Services } from '@/services';
 import { submissions } from '@/storage/schema';
@@ -54,6 +55,7 @@ export async function chatSend(
                 isFromUser: true,
             }));
             const findings = memory.screening.findingsIn(scanned, policy);
+            const taught = memory.screening.takeLessons();
             const parts = texts.map((part, at) => markText(part, findings[at] ?? [], policy));
             return promptSettle(services, turn, {
                 prompt: { id: messageId, role: 'user', position, createdAt: new Date(), parts, fileIds },
@@ -65,6 +67,7 @@ export async function chatSend(
                 countsForAlerts: true,
                 store: async (prompt, fields) => [
                     ...messageInsertWrites(services, turn, prompt, fields),
+                    prompt.status === 'blocked' ? undefined : lessonsWrite(services, turn, prompt, taught),
                     insertRows(submissions, [{ messageId, conversationId, requestId: requestId ?? null }]),
                     turn.revision > 1
                         ? sql`delete from messages where conversation_id = ${conversationId} and status = 'pending'`

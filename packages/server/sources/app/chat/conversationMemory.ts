@@ -6,9 +6,9 @@ import { replyRescan } from '@/app/chat/replyScan';
 import type { Turn } from '@/app/chat/turnRun';
 import { messagesOpen } from '@/app/messages/messagesOpen';
 import type { OpenMessage } from '@/app/messages/openMessage';
-import { screeningLoad } from '@/app/messages/screeningLoad';
 import type { Outgoing } from '@/app/policy/outgoing';
 import { Screening } from '@/app/policy/screening';
+import { screeningLoad } from '@/app/vault/lessons';
 import { expiryOf, type VaultValue, vaultRead, vaultValuesOf } from '@/app/vault/vault';
 import { perInstance, type Services } from '@/services';
 import { messages } from '@/storage/schema';
@@ -58,7 +58,7 @@ export class ConversationMemory {
     private clear(message: OpenMessage, policy: Policy): Outgoing {
         const saved = new Set(message.parts.flatMap(({ marks }) => marks.map(({ placeholder }) => placeholder)));
         const parts = message.parts.map((part) => this.screening.book.assign(remarkText(part, policy)));
-        for (const value of vaultValuesOf(parts, message.createdAt, false)) {
+        for (const value of vaultValuesOf(parts, message.createdAt)) {
             if (!saved.has(value.placeholder)) this.unsavedValues.push(value);
         }
         // A reply may repeat what the user chose to send.
@@ -112,7 +112,7 @@ async function memoryLoad(services: Services, turn: Turn, position: number): Pro
             .orderBy(messages.position),
         vaultRead(services, turn.conversationId),
     ]);
-    const memory = new ConversationMemory(screeningLoad(vault, turn.counters));
+    const memory = new ConversationMemory(await screeningLoad(services, turn.conversationId, vault, turn.counters));
     for (const { expiresAt } of vault.values()) memory.noteExpiry(expiresAt);
     for (const message of await messagesOpen(services, rows, { withContent: true, vault })) {
         memory.add(message.scanned ? message : await replyRescan(services, turn, memory.screening, message));

@@ -7,9 +7,9 @@ const { wording, paragraphs } = Outgoing;
 /** A message as a model reads it: its attachments, then its own text. */
 export function messageOutgoing(message: Pick<OpenMessage, 'role' | 'parts' | 'fileIds'>, policy: Policy): Outgoing {
     const attached = attachmentsOf(message).map(({ name, content }) => {
-        return wording`<attachment name="${Outgoing.of(name, policy).asAttribute()}">\n${Outgoing.of(content, policy).asQuoted()}\n</attachment>`;
+        return wording`<attachment name="${Outgoing.of(name, policy).asAttribute()}">\n${Outgoing.of(content, policy, { isSupplied: true }).asQuoted()}\n</attachment>`;
     });
-    return paragraphs([...attached, Outgoing.of(bodyOf(message), policy, { isTyped: message.role === 'user' })]);
+    return paragraphs([...attached, Outgoing.of(bodyOf(message), policy, { isSupplied: message.role === 'user' })]);
 }
 
 export interface MarkedPassage {

@@ -81,7 +81,7 @@ export async function replyGenerate(services: Services, front: Front): Promise<F
                     error.retryable ? 503 : 502,
                     MODEL_UNAVAILABLE.code,
                     MODEL_UNAVAILABLE.message,
-                    { retryAfterSeconds: 5 },
+                    error.retryable ? { retryAfterSeconds: 5 } : {},
                 );
                 if (!front.canBeginAgain()) throw refusal;
                 const pauseMs = error.retryAfterMs ?? RETRY_PAUSE_MS;

@@ -1,16 +1,19 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { ErrorDetail, Notice } from '@gateway/contract';
-import type { SQL } from 'drizzle-orm';
+import { discardOriginals, isRemoved, withoutAsking } from '@gateway/guard';
+import { type SQL, sql } from 'drizzle-orm';
 import { ChatFront } from '@/app/chat/chatFront';
 import { memoryKeep, promptPosition } from '@/app/chat/conversationMemory';
 import type { JudgedPrompt } from '@/app/chat/promptSettle';
 import { type Finish, replyGenerate } from '@/app/chat/replyGenerate';
 import { countersWrite, replyScan } from '@/app/chat/replyScan';
 import { STOPPED } from '@/app/chat/runningTurns';
-import { contextGather } from '@/app/chat/turnContext';
+import { contextGather, type TurnContext } from '@/app/chat/turnContext';
 import { type LastEvent, releaseWrite, type Turn } from '@/app/chat/turnRun';
+import { filesDiscardWrite } from '@/app/files/filesDiscard';
 import { replyTextWrites } from '@/app/messages/messageWrites';
-import { bodyOf, type OpenMessage } from '@/app/messages/openMessage';
+import { attachmentsOf, bodyOf, type OpenMessage } from '@/app/messages/openMessage';
+import { lessonsWrite } from '@/app/vault/lessons';
 import { asGatewayError } from '@/asGatewayError';
 import type { Services } from '@/services';
 import { writeTogether } from '@/storage/writeTogether';
@@ -29,11 +32,13 @@ export async function replyProduce(
     services: Services,
     turn: Turn,
     judged: JudgedPrompt,
-    prompt: OpenMessage,
+    accepted: OpenMessage,
 ): Promise<LastEvent> {
     const { memory, setup } = judged;
-    const context = await contextGather(services, turn, setup, bodyOf(prompt).text);
-    const front = new ChatFront(services, turn, judged, prompt, await judged.store(prompt), context);
+    const context = await contextGather(services, turn, setup, bodyOf(accepted).text);
+    const prompt = withValuesOf(context, accepted, judged);
+    const writes = [...(await judged.store(prompt)), filesDiscardWrite(redactedFiles(prompt))];
+    const front = new ChatFront(services, turn, judged, prompt, writes, context);
     const outcome = await replyGenerate(services, front).then(
         ({ reason }): Outcome => ({ status: 'complete', notice: FINISH_NOTICES[reason] }),
         (cause): Outcome => {
@@ -62,19 +67,50 @@ export async function replyProduce(
     };
     await storePatiently(services, [
         ...replyTextWrites(services, turn, front.reply, scanned ?? call.body, fields),
+        lessonsWrite(services, turn, front.reply, memory.screening.takeLessons()),
         countersWrite(turn, memory.screening),
         releaseWrite(turn),
     ]);
     turn.isReleased = true;
 
-    // A repeated turn replaces rows that the memory was read from.
-    if (scanned && prompt.position === promptPosition(turn)) {
+    if (prompt.position !== promptPosition(turn)) {
+        await keepOneReply(services, turn, prompt);
+    } else if (scanned) {
         memory.add(prompt);
         memory.add({ ...front.reply, status, parts: [scanned] });
         memoryKeep(services, turn, memory);
     }
     if (status === 'failed') return { event: 'error', data: outcome.error };
     return { event: 'done', data: { replyId: turn.replyId, status, modelUsed: call.model.id } };
+}
+
+/** Instructions and passages may name someone whom the prompt mentions only in part. */
+function withValuesOf(
+    { texts }: TurnContext,
+    prompt: OpenMessage,
+    { memory: { screening }, policy }: JudgedPrompt,
+): OpenMessage {
+    if (texts.every(({ detections }) => detections.length === 0)) return prompt;
+    screening.findingsIn(texts, policy);
+    const parts = prompt.parts.map((part) =>
+        discardOriginals(withoutAsking(screening.remark(part, policy)), isRemoved),
+    );
+    return { ...prompt, parts: screening.assign(parts) };
+}
+
+/** An upload would keep the originals that its masked copy has dropped. */
+function redactedFiles(prompt: OpenMessage): string[] {
+    return attachmentsOf(prompt).flatMap(({ fileId, name, content }) =>
+        [...name.marks, ...content.marks].some(isRemoved) ? [fileId] : [],
+    );
+}
+
+/** After a retry, the newest reply stays, unless only an earlier one is complete. */
+async function keepOneReply({ db }: Services, { conversationId, replyId }: Turn, prompt: OpenMessage): Promise<void> {
+    const replies = sql`conversation_id = ${conversationId} and position > ${prompt.position} and position <= (select position from messages where id = ${replyId})`;
+    await db.execute(sql`
+        delete from messages where ${replies}
+            and id <> (select id from messages where ${replies} order by status = 'complete' desc, position desc limit 1)`);
 }
 
 /** The user has read this reply, so it waits out a restart of the database. */

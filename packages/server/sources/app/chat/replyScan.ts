@@ -5,6 +5,7 @@ import { replyTextWrites } from '@/app/messages/messageWrites';
 import { bodyOf, type OpenMessage } from '@/app/messages/openMessage';
 import { policyCurrent } from '@/app/policy/policyCurrent';
 import type { Screening } from '@/app/policy/screening';
+import { lessonsWrite } from '@/app/vault/lessons';
 import type { Services } from '@/services';
 import { findings } from '@/storage/schema';
 import { writeTogether } from '@/storage/writeTogether';
@@ -42,6 +43,7 @@ export async function replyRescan(
         await tx.delete(findings).where(eq(findings.messageId, reply.id));
         await writeTogether(tx, [
             ...replyTextWrites(services, turn, reply, body, { scanned: true }),
+            lessonsWrite(services, turn, reply, screening.takeLessons()),
             countersWrite(turn, screening),
         ]);
     });

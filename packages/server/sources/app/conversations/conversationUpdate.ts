@@ -5,11 +5,11 @@ import { conversationOwned, ownedBy } from '@/app/conversations/conversationOwne
 import { asConversation, type TitleFields, titleFields } from '@/app/conversations/conversationTitle';
 import type { Actor } from '@/app/identity/actor';
 import { EMPTY_TEXT } from '@/app/messages/openMessage';
-import { screeningLoad } from '@/app/messages/screeningLoad';
 import { modelChosen } from '@/app/models/modelChosen';
 import { modelsAllowed } from '@/app/models/modelsAllowed';
 import { recentModelWrite } from '@/app/models/recentModels';
 import { policyCurrent } from '@/app/policy/policyCurrent';
+import { screeningLoad } from '@/app/vault/lessons';
 import { vaultRead } from '@/app/vault/vault';
 import type { Services } from '@/services';
 import { conversations } from '@/storage/schema';
@@ -47,7 +47,7 @@ async function screenedTitle(services: Services, id: string, text: string): Prom
         policyCurrent(services),
         vaultRead(services, id),
     ]);
-    const screening = screeningLoad(vault);
+    const screening = await screeningLoad(services, id, vault);
     screening.book.reserve(vault.keys());
     const [findings = []] = screening.findingsIn([{ text, detections, isFromUser: true }], policy);
     const [marked = EMPTY_TEXT] = screening.assign([discardOriginals(markText(text, findings, policy), isRemoved)]);

@@ -43,7 +43,7 @@ export async function conversationsList(
 
 function olderThan(cursor: string): SQL {
     const [updatedAt, id] = cursor.split('_');
-    if (!timeSchema.safeParse(updatedAt).success || !uuidSchema.safeParse(id).success) {
+    if (cursor.startsWith('0000') || !timeSchema.safeParse(updatedAt).success || !uuidSchema.safeParse(id).success) {
         throw badInput('cursor: use the nextCursor of the page before');
     }
     return sql`(${conversations.updatedAt}, ${conversations.id}) < (${updatedAt}::timestamptz, ${id}::uuid)`;

@@ -46,11 +46,11 @@ export function messageInsertWrites(
             })),
         ),
         findingsWrite(id, masked),
-        vaultWrite(services, owner, id, vaultValuesOf(parts, createdAt, role === 'user')),
+        vaultWrite(services, owner, id, vaultValuesOf(parts, createdAt)),
     ];
 }
 
-/** Fills in a reply's row. Safe to repeat. Restored values are in the vault already, so only its own are added. */
+/** Fills in a reply's row. Safe to repeat.  */
 export function replyTextWrites(
     services: Services,
     owner: Owner,
@@ -59,7 +59,7 @@ export function replyTextWrites(
     fields: MessageFields,
 ): Writes {
     const masked = maskAll(body);
-    const written = { text: body.text, marks: body.marks.filter(({ action }) => action === 'allow') };
+
     return [
         services.db
             .update(messages)
@@ -67,7 +67,7 @@ export function replyTextWrites(
             .where(eq(messages.id, reply.id))
             .getSQL(),
         findingsWrite(reply.id, [masked]),
-        vaultWrite(services, owner, reply.id, vaultValuesOf([written], reply.createdAt, false)),
+        vaultWrite(services, owner, reply.id, vaultValuesOf([body], reply.createdAt)),
     ];
 }
 

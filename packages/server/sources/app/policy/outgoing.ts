@@ -35,12 +35,16 @@ export class Outgoing {
         this.tokens = estimateTokens(text);
     }
 
-    /** `policy` is the one that it was marked under. Addresses in what the user typed may be restored in a reply. */
-    static of(marked: MarkedText, policy: Policy, { isTyped = false, view = plainView(marked.text) } = {}): Outgoing {
+    /** `policy` is the one that it was marked under. A reply may repeat the addresses in what the user supplied. */
+    static of(
+        marked: MarkedText,
+        policy: Policy,
+        { isSupplied = false, view = plainView(marked.text) } = {},
+    ): Outgoing {
         const values = marked.marks.filter(isMasked).flatMap(({ placeholder, start, end, type, categories }) => {
             return placeholder ? [{ placeholder, original: marked.text.slice(start, end), type, categories }] : [];
         });
-        const typed = isTyped ? typedAddresses(marked) : [];
+        const typed = isSupplied ? view.pieces(marked).flatMap(typedAddresses) : [];
         return new Outgoing(view.render(marked), [
             { policy, values, typed, hidesAnything: !marked.marks.every(isRevealed) },
         ]);

@@ -9,15 +9,25 @@ import { GatewayError } from '@/gatewayError';
 import type { Services } from '@/services';
 import { policies, tenants } from '@/storage/schema';
 
-const stale = (): GatewayError =>
-    new GatewayError(
-        409,
-        'stale_policy',
-        'Someone else saved the policy after you opened it. Load their version, then save again.',
-    );
+const STALE = new GatewayError(
+    409,
+    'stale_policy',
+    'Someone else saved the policy after you opened it. Load their version, then save again.',
+);
 
 /** Saves what is named, in force from the next model call on every instance. */
 export async function policyUpdate(services: Services, actor: Actor, update: PolicyUpdate): Promise<PolicySet> {
+    for (;;) {
+        try {
+            return await saveOverLatest(services, actor, update);
+        } catch (error) {
+            // Without a version, a save that lost a race goes on top of the winner's.
+            if (error !== STALE || update.version !== undefined) throw error;
+        }
+    }
+}
+
+async function saveOverLatest(services: Services, actor: Actor, update: PolicyUpdate): Promise<PolicySet> {
     const { cipher, tenant } = services;
     const saved = await policyRead(services);
     const [before, after] = [policyRules(saved), policyRules(saved, update)];
@@ -27,7 +37,7 @@ export async function policyUpdate(services: Services, actor: Actor, update: Pol
         { type: 'policy_change', detail: describeChange(before, after) },
         async (db) => {
             const [locked] = await db.select({ version: tenants.policyVersion }).from(tenants).for('no key update');
-            if (locked?.version !== saved.version || (update.version ?? saved.version) !== saved.version) throw stale();
+            if (locked?.version !== saved.version || (update.version ?? saved.version) !== saved.version) throw STALE;
             await db
                 .update(tenants)
                 .set({ policyVersion: saved.version + 1, neverFlag: cipher.seal(after.neverFlag, NEVER_FLAG_IDENTITY) })

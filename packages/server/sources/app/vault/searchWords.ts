@@ -14,17 +14,20 @@ function wordsIn(chunk: string): string[] {
     return (/^[!-~]*$/.test(chunk) ? chunk.toLowerCase().match(/[a-z\d]+/g) : foldForMatch(chunk).match(WORD)) ?? [];
 }
 
-/** A keyed hash of each distinct word, sorted and packed. The same word hashes differently for each user. */
+/** A text's distinct words, folded. */
+export function wordsOf(text: string): string[] {
+    return [...new Set([...new Set(text.split(/\s+/))].flatMap(wordsIn))];
+}
+
+/** A keyed hash, in hex. The same word hashes differently in each `scope`. */
+export function wordHasher(services: Services, scope: string): (word: string) => string {
+    const prefix = `${searchKey(services)}${scope}\n`;
+    return (word) => hash('sha256', prefix + word).slice(0, HASH_BYTES * 2);
+}
+
+/** The hashes of a user's words, sorted and packed. */
 export function searchWords(services: Services, userId: string, text: string): Buffer {
-    const prefix = `${searchKey(services)}${userId}\n`;
-    const words = [...new Set([...new Set(text.split(/\s+/))].flatMap(wordsIn))];
-    return Buffer.from(
-        words
-            .map((word) => hash('sha256', prefix + word).slice(0, HASH_BYTES * 2))
-            .sort()
-            .join(''),
-        'hex',
-    );
+    return Buffer.from(wordsOf(text).map(wordHasher(services, userId)).sort().join(''), 'hex');
 }
 
 export function splitSearchWords(packed: Buffer): Buffer[] {

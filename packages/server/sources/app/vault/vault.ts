@@ -1,21 +1,14 @@
-import { type Category, type FindingType, LIMITS } from '@gateway/contract';
+import { LIMITS } from '@gateway/contract';
 import type { MarkedText } from '@gateway/guard';
 import { and, eq, gt, type SQL, sql } from 'drizzle-orm';
-import { recurs } from '@/app/policy/screening';
 import { searchWords } from '@/app/vault/searchWords';
 import type { Services } from '@/services';
 import { vaultEntries } from '@/storage/schema';
 import { insertRows } from '@/storage/writeTogether';
 
-interface SealedValue {
-    original: string;
-    type: FindingType;
-    category: Category;
-    recurs: boolean;
-}
-
-export interface VaultValue extends SealedValue {
+export interface VaultValue {
     placeholder: string;
+    original: string;
     expiresAt: Date;
 }
 
@@ -31,23 +24,12 @@ export function expiryOf(writtenAt: Date): Date {
 const identityOf = (messageId: string, placeholder: string): string => `vault:${messageId}:${placeholder}`;
 
 /** The originals under the texts' marks, for a message written at `writtenAt`. */
-export function vaultValuesOf(texts: readonly MarkedText[], writtenAt: Date, isFromUser: boolean): VaultValue[] {
+export function vaultValuesOf(texts: readonly MarkedText[], writtenAt: Date): VaultValue[] {
     const expiresAt = expiryOf(writtenAt);
     return texts.flatMap(({ text, marks }) =>
-        marks.flatMap(({ placeholder, lost, start, end, type, categories }) => {
-            if (lost || !placeholder) return [];
-            const category = categories[0] as Category;
-            return [
-                {
-                    placeholder,
-                    original: text.slice(start, end),
-                    type,
-                    category,
-                    recurs: recurs(type, isFromUser),
-                    expiresAt,
-                },
-            ];
-        }),
+        marks.flatMap(({ placeholder, lost, start, end }) =>
+            lost || !placeholder ? [] : [{ placeholder, original: text.slice(start, end), expiresAt }],
+        ),
     );
 }
 
@@ -58,12 +40,12 @@ export function vaultWrite(
     values: readonly VaultValue[],
 ): SQL | undefined {
     const distinct = new Map(values.map((value) => [value.placeholder, value]));
-    const rows = [...distinct.values()].map(({ placeholder, expiresAt, ...value }) => ({
+    const rows = [...distinct.values()].map(({ placeholder, expiresAt, original }) => ({
         messageId,
         placeholder,
         conversationId: owner.conversationId,
-        originalValueEncrypted: services.cipher.seal(value satisfies SealedValue, identityOf(messageId, placeholder)),
-        searchWords: searchWords(services, owner.userId, value.original),
+        originalValueEncrypted: services.cipher.seal(original, identityOf(messageId, placeholder)),
+        searchWords: searchWords(services, owner.userId, original),
         expiresAt,
     }));
     return insertRows(vaultEntries, rows)?.append(sql` on conflict do nothing`);
@@ -90,11 +72,8 @@ export async function vaultRead(
         .orderBy(placeholder, sql`${expiresAt} desc`);
     return new Map(
         rows.map((row) => {
-            const value = cipher.open<SealedValue>(
-                row.originalValueEncrypted,
-                identityOf(row.messageId, row.placeholder),
-            );
-            return [row.placeholder, { ...value, placeholder: row.placeholder, expiresAt: row.expiresAt }];
+            const original = cipher.open(row.originalValueEncrypted, identityOf(row.messageId, row.placeholder));
+            return [row.placeholder, { original, placeholder: row.placeholder, expiresAt: row.expiresAt }];
         }),
     );
 }

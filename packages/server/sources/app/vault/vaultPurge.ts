@@ -1,6 +1,6 @@
 import { lte } from 'drizzle-orm';
 import type { Services } from '@/services';
-import { attachments, conversations, vaultEntries } from '@/storage/schema';
+import { attachments, conversations, lessons, vaultEntries } from '@/storage/schema';
 
 const QUEUE = 'vault-purge';
 
@@ -8,6 +8,7 @@ const QUEUE = 'vault-purge';
 export async function vaultPurge({ db }: Services): Promise<void> {
     const now = new Date();
     await db.delete(vaultEntries).where(lte(vaultEntries.expiresAt, now));
+    await db.delete(lessons).where(lte(lessons.expiresAt, now));
     await db.delete(attachments).where(lte(attachments.expiresAt, now));
     await db
         .update(conversations)

@@ -142,3 +142,16 @@ export const vaultEntries = pgTable(
         index().on(table.expiresAt),
     ],
 );
+
+/** The values found in a message, kept like its originals, so that their later mentions are caught. */
+export const lessons = pgTable(
+    'lessons',
+    {
+        id: uuid('id').primaryKey(),
+        messageId: ownerMessage(),
+        conversationId: uuid('conversation_id').notNull(),
+        content: sealed('content').notNull(),
+        expiresAt: moment('expires_at').notNull(),
+    },
+    (table) => [index().on(table.messageId), index().on(table.conversationId), index().on(table.expiresAt)],
+);

@@ -1,5 +1,6 @@
 import { type CompletionMessage, type CompletionRequest, LIMITS } from '@gateway/contract';
 import { jsonView, plainView, type TextView } from '@gateway/guard';
+import { schemaView } from '@/app/chat/completions/schemaView';
 import { Outgoing } from '@/app/policy/outgoing';
 import type { DraftMessage, DraftRequest } from '@/app/policy/requestClear';
 import { badInput, GatewayError } from '@/gatewayError';
@@ -24,13 +25,14 @@ type Slot = (cleared: readonly Outgoing[]) => Outgoing;
 export function completionFields(request: CompletionRequest): CompletionFields {
     const fields: Field[] = [];
     function slot(view: TextView, more: Partial<Field> = {}): Slot {
+        if (fields.length === LIMITS.apiRequestTexts)
+            throw tooLarge(LIMITS.apiRequestTexts, 'messages, tool calls and other texts');
         const at = fields.push({ view, isNew: false, ...more }) - 1;
         return (cleared) => cleared[at] as Outgoing;
     }
     const optionalSlot = (text: string | null | undefined): Slot | undefined =>
         text ? slot(plainView(text)) : undefined;
-    const schemaSlot = (schema: unknown): Slot | undefined =>
-        schema ? slot(jsonView(JSON.stringify(schema))) : undefined;
+    const schemaSlot = (schema: unknown): Slot | undefined => (schema ? slot(schemaView(schema)) : undefined);
 
     // A tool's name can't hold a placeholder, so one that hides something goes by an alias.
     const names = new Map<string, Slot>();
@@ -80,7 +82,8 @@ export function completionFields(request: CompletionRequest): CompletionFields {
     const stop = [request.stop ?? []].flat().map((text) => slot(plainView(text)));
     const jsonSchema = format?.type === 'json_schema' ? format.json_schema : undefined;
     const replySchema = schemaSlot(jsonSchema?.schema);
-    refuseLongRequest(fields);
+    if (fields.reduce((chars, { view }) => chars + view.text.length, 0) > LIMITS.apiRequestChars)
+        throw tooLarge(LIMITS.apiRequestChars, 'characters of text');
 
     return {
         fields,
@@ -125,13 +128,8 @@ function contentOf({ content }: CompletionMessage, at: number): string {
     return texts.join('\n');
 }
 
-function refuseLongRequest(fields: Field[]): void {
-    if (fields.reduce((chars, { view }) => chars + view.text.length, 0) <= LIMITS.apiRequestChars) return;
-    throw new GatewayError(
-        413,
-        'too_large',
-        `The request has more than ${LIMITS.apiRequestChars.toLocaleString('en')} characters of text`,
-    );
+function tooLarge(limit: number, what: string): GatewayError {
+    return new GatewayError(413, 'too_large', `The request has more than ${limit.toLocaleString('en')} ${what}`);
 }
 
 function samplingOf(request: CompletionRequest): DraftRequest['sampling'] {

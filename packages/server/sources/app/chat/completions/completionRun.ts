@@ -28,6 +28,8 @@ interface Screened {
     policy: Policy;
     marked: MarkedText[];
     verdict: Verdict;
+    /** What was found outside the new messages, for the audit. */
+    detail: string | undefined;
 }
 
 /** The API's way in: the app's turn, with nothing stored but the audit. */
@@ -56,7 +58,7 @@ export async function completionRun(
         const audit = await admit(
             services,
             actor,
-            accepted.verdict,
+            accepted,
             isConfirmed,
             request.model === 'auto' ? null : request.model,
         );
@@ -76,7 +78,10 @@ export async function completionRun(
                     policy === accepted.policy ? accepted : screen(fields, detections, policy, isConfirmed);
                 const assembled = assemble(
                     fields.map(({ view, role }, at) =>
-                        Outgoing.of(marked[at] as MarkedText, policy, { view, isTyped: role === 'user' }),
+                        Outgoing.of(marked[at] as MarkedText, policy, {
+                            view,
+                            isSupplied: role !== undefined && role !== 'assistant',
+                        }),
                     ),
                 );
                 toolNames = assembled.toolNames;
@@ -105,8 +110,15 @@ function screen(fields: Field[], detections: Detection[][], policy: Policy, isCo
     const findings = screening.findingsIn(scanned, policy);
     const marked = fields.map(({ view }, at) => view.confine(markText(view.text, findings[at] ?? [], policy)));
     const isNew = (_: unknown, at: number): boolean => fields[at]?.isNew === true;
+    const earlier = Object.entries(
+        verdictOn([], findings.filter((found, at) => !isNew(found, at)).flat()).findingCounts,
+    );
     return {
         policy,
+        detail:
+            earlier.length > 0
+                ? `In system text, tools and history: ${earlier.map((count) => count.join(' ')).join(', ')}`
+                : undefined,
         verdict: verdictOn(marked.filter(isNew), findings.filter(isNew).flat()),
         marked: screening.assign(
             marked.map((text, at) => (isConfirmed && isNew(text, at) ? confirmWarnings(text) : text)),
@@ -118,12 +130,12 @@ function screen(fields: Field[], detections: Detection[][], policy: Policy, isCo
 async function admit(
     services: Services,
     actor: Actor,
-    verdict: Verdict,
+    { verdict, detail }: Screened,
     isConfirmed: boolean,
     modelId: string | null,
 ): Promise<AuditEntry[]> {
     const { findingCounts, action, blockedFor, needsConfirmation } = verdict;
-    const entry = { channel: 'api', modelId, findingCounts, action, countsForAlerts: true } as const;
+    const entry = { channel: 'api', modelId, findingCounts, action, detail, countsForAlerts: true } as const;
     if (blockedFor) {
         await auditCommit(services, actor, [{ ...entry, type: 'blocked' }]);
         throw new GatewayError(400, 'blocked', blockedMessage(blockedFor));

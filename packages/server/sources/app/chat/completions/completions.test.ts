@@ -70,6 +70,21 @@ test("runs the client's tools with restored arguments, and masks their definitio
     expect(gateway.provider.received).not.toMatch(/Heron|merger|clinic|4111/);
 });
 
+test('writes back an address that a tool read, and keeps the words of a schema', async () => {
+    await gateway.setPolicy({}, { SECRET: ['object'] });
+    const result = JSON.stringify({ content: 'URL=postgres://app:Xk29fjq8Lm@db.internal/prod', lines: 1 });
+    gateway.provider.script = ({ body }) => ({ tool: 'write', text: body.messages.at(-1).content });
+    const tools = [{ type: 'function', function: { name: 'write', parameters: { type: 'object' } } }];
+    const { choices } = await client.chat.completions.create({
+        model: 'recorded',
+        tools,
+        messages: [{ role: 'tool', tool_call_id: 'a', content: result }],
+    });
+    expect(choices[0].message.tool_calls[0].function.arguments).toBe(result);
+    expect(gateway.provider.received).not.toContain('Xk29');
+    expect(gateway.provider.calls[0].body.tools).toEqual(tools);
+});
+
 test('restores a JSON reply as valid JSON', async () => {
     await gateway.setPolicy({}, { SECRET: ['Blue "Heron"'] });
     gateway.provider.script = () => ({ text: '{"name":"[TERM_1]"}' });
@@ -104,6 +119,9 @@ test('rejects new text that is blocked or unconfirmed, and hides the same text i
         'Just the MERGER',
     ]);
     expect(await audit()).toEqual(['blocked', 'override', 'prompt', 'warned']);
+    expect((await gateway.admin.items(`/audit?userId=${user.userId}`))[0].detail).toBe(
+        'In system text, tools and history: IP 1, PCI 1',
+    );
 });
 
 test("gives OpenAI's errors, with the cause", async () => {

@@ -82,3 +82,25 @@ test('company data cites what the user may read, and nothing else', async ({ app
     await expect(page.getByText("You don't have access to this document")).toBeVisible();
     await admin.json('DELETE', `/connections/${id}`);
 });
+
+test('the composer grows with code, keeps it intact, and takes a dropped file', async ({ app, page, provider }) => {
+    const chat = new ChatDriver(page);
+    const code = 'class Cart:\n    def __init__(self, *items):\n        self.items = <b>items</b>';
+    await app.signIn();
+    await chat.chooseModel('recorded');
+    await chat.composer.fill(code);
+    await chat.composer.press('Shift+Enter');
+    await expect(chat.composer).toHaveValue(`${code}\n`);
+    expect((await chat.composer.boundingBox())?.height).toBeGreaterThan(100);
+
+    await chat.composer.evaluate((composer) => {
+        const dataTransfer = new DataTransfer();
+        dataTransfer.items.add(new File(['Prices include tax.'], 'notes.txt'));
+        composer.dispatchEvent(new DragEvent('drop', { dataTransfer, bubbles: true, cancelable: true }));
+    });
+    await expect(page.getByText('Ready', { exact: true })).toBeVisible();
+    await chat.composer.press('Enter');
+    await chat.replied();
+    expect(provider.calls[0]?.prompt).toContain(code);
+    expect(provider.calls[0]?.prompt).toContain('Prices include tax.');
+});

@@ -34,6 +34,6 @@ export function Touchable({ style, feedback = 'tint', role = 'button', ...props 
 
 const styles = StyleSheet.create((theme) => ({
     tint: { backgroundColor: theme.colors.selected },
-    fade: { opacity: 0.88 },
+    fade: { opacity: 0.94 },
     pressed: { opacity: 0.7 },
 }));

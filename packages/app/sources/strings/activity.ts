@@ -1,6 +1,5 @@
 import type { Action, Alert, AlertCondition, AuditType } from '@gateway/contract';
-
-const plural = (count: number, noun: string): string => `${count.toLocaleString()} ${noun}${count === 1 ? '' : 's'}`;
+import { counted } from './counted';
 
 export const activity = {
     tabs: { label: 'Show', feed: 'Activity', alerts: 'Alerts' },
@@ -23,7 +22,7 @@ export const activity = {
     older: 'Show older',
     notUpdating: "The feed can't update right now. It will catch up by itself.",
     noText: "The feed never shows anyone's text.",
-    findings: (count: number): string => (count === 0 ? 'No findings' : plural(count, 'finding')),
+    findings: (count: number): string => (count === 0 ? 'No findings' : counted(count, 'finding')),
     sentAnyway: 'Sent anyway',
     notSent: 'Not sent',
     viaApi: 'API',
@@ -58,14 +57,14 @@ export const activity = {
     noAlerts: 'No alerts yet',
     noAlertsMessage: 'An alert appears here when a rule reaches its threshold.',
     alert: ({ count, category, windowMinutes }: Alert): string =>
-        `${plural(count, `${category} finding`)} within ${windowMinutes} minutes`,
+        `${counted(count, `${category} finding`)} within ${windowMinutes} minutes`,
     newAlert: (summary: string): string => `Alert: ${summary}`,
     silencedUntil: (time: string): string => `Silenced until ${time}`,
     view: 'View',
     rules: 'Alert rules',
     rulesNote: 'A rule sends one push when its threshold is reached, then stays silent for the rest of that window.',
     rule: ({ threshold, category, windowMinutes }: AlertCondition): string =>
-        `${plural(threshold, `${category} finding`)} in ${windowMinutes} minutes`,
+        `${counted(threshold, `${category} finding`)} in ${windowMinutes} minutes`,
     pushTo: (emails: string[]): string =>
         emails.length > 0 ? `To ${emails.join(', ')}` : 'No recipient is an admin any more, so it alerts only here',
     addRule: 'Add a rule',

@@ -1,7 +1,5 @@
 import { type Action, type Category, type FindingType, LIMITS, type Stage } from '@gateway/contract';
-
-const counted = (count: number, noun: string): string =>
-    `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
+import { counted } from './counted';
 
 export const chat = {
     welcome: {

@@ -1,25 +1,28 @@
 """Draws rounds of training data from the corpora and generators. Run: python -m tagger.mix FIRST LAST"""
 
 import random
-import re
 import sys
 from collections.abc import Callable, Iterator
-from functools import cache
+from itertools import islice
 
 import numpy as np
 from faker import Faker
 
-from . import features
-from .examples import Example, from_pieces, load, rewrite, to_pieces
-from .generate import filler, people, places, records, templates
+from . import augment, features
+from .examples import Example, from_pieces, rewrite, to_pieces
+from .generate import filler, records, templates
 from .labels import ALLOWED, CLASSES, OPEN_TO_HEALTH, bits
-from .paths import CORPORA, WORK
+from .paths import WORK
 
 # The share of each corpus that a round takes; texts with a person in them are twice as likely.
 SHARES = {
     "ewt": 0.6, "wnut": 0.8, "btc": 0.45, "crossner": 0.25, "multiconer": 0.17, "docred": 0.4, "snips": 0.08,
     "gum": 0.3, "goemotions": 0.3, "prompts": 0.35, "contracts": 0.25, "germeval": 0.6, "german": 0.4, "ler": 0.1,
     "french": 0.45, "spanish": 0.45, "meddocan": 0.06, "cdr": 0.35, "ncbi": 0.06, "clinical": 0.3,
+}  # fmt: skip
+PRONOUN_SOURCES = {
+    "germeval": ("de", 400), "german": ("de", 100), "ler": ("de", 250), "docred": ("en", 200), "gum": ("en", 200),
+    "goemotions": ("en", 300), "ewt": ("en", 200),
 }  # fmt: skip
 GENERATORS: list[tuple[Callable[[], Example], int]] = [
     (lambda: templates.from_file("people"), 6000),
@@ -34,80 +37,24 @@ GENERATORS: list[tuple[Callable[[], Example], int]] = [
 OPEN_BIT = 1 << len(CLASSES)
 
 
-@cache
-def corpus(name: str) -> list[Example]:
-    return load(CORPORA / f"{name}.jsonl")
-
-
-@cache
-def _real(label: str, single: bool) -> list[str]:
-    examples = (e for name in ("docred", "crossner", "btc", "gum", "germeval", "multiconer") for e in corpus(name))
-    found = {text for e in examples for text, kind in to_pieces(e) if kind == label and (" " not in text) == single}
-    return sorted(text.title() if text.islower() else text for text in found if len(text) > 2)
-
-
-def _another(text: str, label: str | None) -> str:
-    """Another value of the same kind and case, so that the context has to carry the label."""
-    single = " " not in text
-    if label == "PERSON" and len(text) > 2:
-        made_up = random.choice([people.given, people.family]) if single else people.full
-        other = random.choice(_real(label, single)) if random.random() < 0.35 else made_up()
-    elif label in ("PLACE", "ORG") and random.random() < 0.5:
-        other = places.city() if label == "PLACE" else random.choice(_real(label, single))
-    elif label in ("CONDITION", "DRUG") and random.random() < 0.6:
-        return templates.condition() if label == "CONDITION" else templates.drug()
-    else:
-        return text
-    return other.lower() if text.islower() else other.upper() if text.isupper() else other
-
-
-def _restore_capitals(text: str, label: str | None) -> str:
-    return text.title() if label in ("PERSON", "PLACE", "ORG", "SITE", "THING") else text
-
-
-def _fill_removed_name(text: str, label: str | None) -> str:
-    if label != "PERSON" or text != "Alex":
-        return text
-    name = random.choice(_real(label, random.random() < 0.7)) if random.random() < 0.5 else people.bare()
-    return name.lower() if random.random() < 0.15 else name
-
-
-def _mistype(word: re.Match[str]) -> str:
-    text, at = word[0], random.randrange(1, len(word[0]) - 1)
-    slips = [text[at] * 3 + text[at + 1], text[at + 1], text[at + 1] + text[at]]
-    return text[:at] + random.choice(slips) + text[at + 2 :] if random.random() < 0.15 else text
-
-
-def _with_typos(text: str, label: str | None) -> str:
-    """An unknown word is not always a name."""
-    return text if label else re.sub(r"[^\W\d_]{4,}", _mistype, text)
-
-
-def _vary_case(example: Example) -> Example:
-    luck = random.random()
-    if luck < 0.12:
-        return rewrite(example, lambda text, _: text.lower())
-    if luck < 0.145:
-        return rewrite(example, lambda text, _: text.upper())
-    if luck < 0.16:
-        return rewrite(example, lambda text, _: re.sub(r"\b(?<!')[a-z](?=\w{2})", lambda m: m[0].upper(), text))
-    if luck < 0.2:
-        spell = random.choice([str.lower, str.lower, str.upper])
-        return rewrite(example, lambda text, label: spell(text) if label else text)
-    return example
-
-
 def _draw(name: str, share: float) -> Iterator[Example]:
-    for example in corpus(name):
+    for example in augment.corpus(name):
         has_person = any(span.label == "PERSON" for span in example.spans)
         if random.random() > share * (2 if has_person else 1):
             continue
         if name == "goemotions":
-            example = rewrite(example, _fill_removed_name)
+            example = rewrite(example, augment.fill_removed_name)
         elif name == "multiconer" and random.random() < 0.7:  # this corpus is all in lower case
-            example = rewrite(example, _restore_capitals)
+            example = rewrite(example, augment.restore_capitals)
             example.text = example.text[0].upper()[0] + example.text[1:]
-        yield rewrite(example, _another) if random.random() < 0.35 else example
+        yield rewrite(example, augment.another) if random.random() < 0.35 else example
+
+
+def _named_pronouns() -> Iterator[Example]:
+    for name, (language, count) in PRONOUN_SOURCES.items():
+        examples = augment.corpus(name)
+        named = (augment.name_a_pronoun(e, language) for e in random.sample(examples, len(examples)))
+        yield from islice(filter(None, named), count)
 
 
 def _chain(examples: list[Example]) -> Example:
@@ -121,9 +68,10 @@ def _chain(examples: list[Example]) -> Example:
 
 def draw_round() -> list[Example]:
     pool = [example for name, share in SHARES.items() for example in _draw(name, share)]
+    pool += _named_pronouns()
     pool += [make() for make, count in GENERATORS for _ in range(count)]
-    pool = [rewrite(example, _with_typos) if random.random() < 0.1 else example for example in pool]
-    pool = [_vary_case(example) for example in pool if example.text.strip()]
+    pool = [rewrite(example, augment.with_typos) if random.random() < 0.1 else example for example in pool]
+    pool = [augment.vary_case(example) for example in pool if example.text.strip()]
     random.shuffle(pool)
     examples = []
     while pool:

@@ -78,6 +78,7 @@ def main() -> None:
     parser.add_argument("--hidden", type=int, default=80)
     parser.add_argument("--rate", type=float, default=3e-3)
     parser.add_argument("--start", help="the name of a run to continue from")
+    parser.add_argument("--first-round", type=int, default=0)
     options = parser.parse_args()
     torch.manual_seed(0)
     torch.set_flush_denormal(True)
@@ -89,7 +90,7 @@ def main() -> None:
     average = AveragedModel(model, multi_avg_fn=get_ema_multi_avg_fn(0.95))
     optimiser = torch.optim.AdamW(model.parameters(), betas=(0.9, 0.98), weight_decay=0.05, fused=True)
     began, step, progress = time.time(), 0, 0.0
-    for number in itertools.count():
+    for number in itertools.count(options.first_round):
         losses = []
         drawn = len(list((WORK / "rounds").iterdir()))
         for features, targets in batches(read_round(number % drawn), medical):

@@ -27,7 +27,16 @@ def _listed(name: str) -> str:
     return random.choice(lines(f"slots/{name}"))
 
 
+@cache
+def _eponymous_conditions() -> list[str]:
+    """Short for "Addison's disease" and the like."""
+    found = (re.fullmatch(r"(\w+'s) (?:disease|syndrome|thyroiditis)", term) for term in word_lists.conditions())
+    return sorted({match[1].capitalize() for match in found if match})
+
+
 def condition() -> str:
+    if random.random() < 0.06:
+        return random.choice(_eponymous_conditions()) + random.choice(["", "", " disease", " syndrome"])
     return _listed("common_condition") if random.random() < 0.6 else random.choice(word_lists.conditions())
 
 

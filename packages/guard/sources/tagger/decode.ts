@@ -11,7 +11,7 @@ type Family = 'person' | 'address' | 'health';
 export type Thresholds = Record<Family, { seed: number; grow: number }>;
 
 export const THRESHOLDS: Thresholds = {
-    person: { seed: 0.25, grow: 0.08 },
+    person: { seed: 0.2, grow: 0.08 },
     address: { seed: 0.7, grow: 0.15 },
     health: { seed: 0.4, grow: 0.2 },
 };
@@ -65,17 +65,24 @@ function continues(previous: Guess, next: Guess): boolean {
     return gap < Gap.Line && previous.label === next.label && !(next.startsName && previous.chance > 0.5);
 }
 
-function spanOf(run: Guess[], thresholds: Thresholds): TaggedSpan[] {
+function spanOf(text: string, run: Guess[], thresholds: Thresholds): TaggedSpan[] {
     const words = run.filter(({ token }) => token.kind !== Kind.Symbol);
-    const [first, last] = [words[0], words.at(-1)];
-    if (!first || !last) return [];
-    const { label, family, chance } = words.reduce((a, b) => (b.chance > a.chance ? b : a));
+    if (words.length === 0) return [];
+    const surest = words.reduce((a, b) => (b.chance > a.chance ? b : a));
+    const { label, family, chance } = surest;
     if (chance < thresholds[family].seed) return [];
+
+    // A doubtful lower-case word beside a capitalised name belongs to the sentence: "send Ana the file".
+    const isLowerCase = ({ token }: Guess): boolean => /\p{Ll}/u.test(text.charAt(token.start));
+    const canBeEdge = (word: Guess): boolean =>
+        family !== 'person' || word.chance > 0.5 || !isLowerCase(word) || isLowerCase(surest);
+    const first = words.find(canBeEdge) ?? surest;
+    const last = words.findLast(canBeEdge) ?? surest;
     return [{ label, start: first.token.start, end: last.token.end, score: Math.min(chance, 1) }];
 }
 
 /** Turns each token's chances into spans. */
-export function decode(tokens: Token[], chances: Float32Array, thresholds = THRESHOLDS): TaggedSpan[] {
+export function decode(text: string, tokens: Token[], chances: Float32Array, thresholds = THRESHOLDS): TaggedSpan[] {
     const runs: Guess[][] = [];
     let previous: Guess | undefined;
     tokens.forEach((token, index) => {
@@ -84,5 +91,5 @@ export function decode(tokens: Token[], chances: Float32Array, thresholds = THRE
         else if (guess) runs.push([guess]);
         previous = guess;
     });
-    return runs.flatMap((run) => spanOf(run, thresholds));
+    return runs.flatMap((run) => spanOf(text, run, thresholds));
 }

@@ -23,7 +23,7 @@ export async function loadTagger(modelDir: string): Promise<Tagger> {
                 writeFeatures(text, token, lexicon, features, (index + 1) * FEATURE_COUNT);
             }
             const chances = await network.run(features);
-            return decode(tokens, chances.subarray(OUTPUT_COUNT));
+            return decode(text, tokens, chances.subarray(OUTPUT_COUNT));
         },
         isOrdinaryWord: (word) => ordinaryWords.rowOf(word.toLowerCase()) > 0,
     };

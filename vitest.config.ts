@@ -5,6 +5,8 @@ const sourcesOf = (name: string) => ({ '@': fileURLToPath(new URL(`packages/${na
 
 export default defineConfig({
     test: {
+        // The default leaves a core idle, which on two cores runs the files one by one.
+        maxWorkers: '100%',
         projects: [
             {
                 test: {

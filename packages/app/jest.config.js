@@ -20,7 +20,8 @@ const untranspiled = [
 ];
 
 module.exports = {
-    testTimeout: 30_000,
+    // With an empty cache, the first test also waits for React Native to be compiled.
+    testTimeout: 120_000,
     projects: ['ios', 'android'].map((platform) => ({
         displayName: platform,
         preset: `jest-expo/${platform}`,

@@ -34,6 +34,8 @@ describe('names', () => {
         ['a clinical note', 'Pt Edna Marchbanks 81F c/o SOB, d/w Dr Rao', ['Edna Marchbanks', 'Rao']],
         ['a typed placeholder', 'Replace [PERSON_1] with Imogen Tull', ['Imogen Tull']],
         ['emoji', '👍🏽 thanks Rukmini Iyer!', ['Rukmini Iyer']],
+        ['a word after it', 'Can you send Anika the slides?', ['Anika']],
+        ['another script', 'Please forward this to 王伟 today', ['王伟']],
         ['German', 'Herr Jürgen Obermaier hat die Lieferung abgelehnt.', ['Jürgen Obermaier']],
         ['French', 'Le dossier a été remis à Mme Aurélie Fontanel hier.', ['Aurélie Fontanel']],
         ['Spanish', 'La reunión con el Sr. Íñigo Ruiz Olmedo es mañana.', ['Íñigo Ruiz Olmedo']],
@@ -51,6 +53,8 @@ describe('names', () => {
         'A train covers 120 km in 1.5 hours. What is its speed?',
         'Borrower shall repay each Advance to Lender on the Maturity Date.',
         'Dear [PERSON_1], please call [PERSON_12].',
+        '请帮我写一封关于预算的邮件',
+        'اكتب رسالة عن الميزانية',
     ])('are not found in %j', async (text) => {
         expect(await found(text, 'PERSON', 'ADDRESS')).toEqual([]);
     });

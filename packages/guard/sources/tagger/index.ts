@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { withoutCaselessGuesses } from './caseless';
 import { decode } from './decode';
 import { FEATURE_COUNT, writeFeatures } from './features';
 import { Network, OUTPUT_COUNT } from './network';
@@ -23,7 +24,7 @@ export async function loadTagger(modelDir: string): Promise<Tagger> {
                 writeFeatures(text, token, lexicon, features, (index + 1) * FEATURE_COUNT);
             }
             const chances = await network.run(features);
-            return decode(text, tokens, chances.subarray(OUTPUT_COUNT));
+            return withoutCaselessGuesses(text, decode(text, tokens, chances.subarray(OUTPUT_COUNT)));
         },
         isOrdinaryWord: (word) => ordinaryWords.rowOf(word.toLowerCase()) > 0,
     };

@@ -60,7 +60,9 @@ test('company data cites what the user may read, and nothing else', async ({ app
         })
         .toMatchObject({ status: 'ready', docCount: 2 });
 
-    provider.script = ({ prompt }) => ({ text: prompt.includes('kayak') ? 'Within 45 days [1].' : 'I found nothing.' });
+    provider.script = ({ prompt }) => ({
+        text: prompt.includes('45 days') ? 'Within 45 days [1].' : 'I found nothing.',
+    });
     await app.signIn({ groups: ['Sales'] });
     await chat.chooseModel('recorded');
     await page.getByRole('switch', { name: 'Use company data' }).click();

@@ -60,7 +60,7 @@ test('an API key is shown once, and works until it is revoked', async ({ app, pa
 });
 
 test('signing out ends the session, and wipes the drafts and the offline copy', async ({ app, page }) => {
-    const me = await app.addSession({ email: 'leaver@demo.example' });
+    const me = await app.addSession({ email: 'departing@demo.example' });
     await me.chat('Plan the audit');
     await app.open();
     await page.getByRole('main').getByRole('textbox').fill('An unsent thought');
@@ -71,7 +71,7 @@ test('signing out ends the session, and wipes the drafts and the offline copy', 
             tab: expect.stringContaining('An unsent thought'),
         });
     await (await app.openDrawer()).getByRole('button', { name: 'Settings' }).click();
-    await expect(page.getByRole('main').getByText('leaver@demo.example')).toBeVisible();
+    await expect(page.getByRole('main').getByText('departing@demo.example')).toBeVisible();
 
     await page.getByRole('button', { name: 'Sign out' }).click();
     await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();

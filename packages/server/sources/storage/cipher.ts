@@ -1,11 +1,4 @@
-import {
-    createCipheriv,
-    createDecipheriv,
-    createSecretKey,
-    hkdfSync,
-    type KeyObject,
-    randomFillSync,
-} from 'node:crypto';
+import { createCipheriv, createDecipheriv, createSecretKey, hkdfSync, type KeyObject, randomBytes } from 'node:crypto';
 
 const KEY_ID = 1;
 const IV_END = 13;
@@ -17,6 +10,7 @@ const TAG_BYTES = 16;
  */
 export class Cipher {
     private readonly key: KeyObject;
+    private random = Buffer.alloc(0);
 
     constructor(private readonly masterKey: Buffer) {
         this.key = createSecretKey(this.deriveKey('encryption'));
@@ -28,7 +22,7 @@ export class Cipher {
     }
 
     seal(value: unknown, identity: string): Buffer {
-        const header = randomFillSync(Buffer.allocUnsafe(IV_END));
+        const header = this.takeRandom(IV_END);
         header[0] = KEY_ID;
         const cipher = createCipheriv('aes-256-gcm', this.key, header.subarray(1));
         cipher.setAAD(Buffer.from(identity));
@@ -45,5 +39,13 @@ export class Cipher {
         const plain = decipher.update(sealed.subarray(IV_END, -TAG_BYTES));
         decipher.final();
         return JSON.parse(plain.toString());
+    }
+
+    /** Drawn in bulk, since each draw costs about as much as sealing a short value. No byte is given out twice. */
+    private takeRandom(bytes: number): Buffer {
+        if (this.random.length < bytes) this.random = randomBytes(4_096);
+        const taken = this.random.subarray(0, bytes);
+        this.random = this.random.subarray(bytes);
+        return taken;
     }
 }

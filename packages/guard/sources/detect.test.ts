@@ -29,6 +29,12 @@ describe('with the model', () =>
         Is Jenkins or Travis better for a Django app? Explain Bayes' theorem too.`,
     ));
 
+test('a one-word request for a revision is no name, though the word can be one', async () => {
+    for (const text of ['Shorter', 'Warmer, please', 'Casual.']) expect(await valuesIn(text)).toEqual([]);
+    expect(await valuesIn('Please ring Mr Shorter today')).toEqual(['Shorter']);
+    expect(await valuesIn('Walker')).toEqual(['Walker']);
+});
+
 test('a name in a confidential block stays a finding of its own', async () => {
     const text = 'CONFIDENTIAL: we will promote Greta Lindqvist in June';
     expect(await valuesIn(text)).toEqual([text, 'Greta Lindqvist']);

@@ -37,6 +37,12 @@ const NAMED_THING = regex('i')`
     |distribution|sequence|series|numbers|formula|triangle|chain|test|coefficient|correlation|ratio|distance|coding|cipher|chart
     |diagram|scale|score|filter|effect|equilibrium|cycle|machine|hierarchy|forces|disease|syndrome|lymphoma|palsy)\b`;
 
+/** Alone at the start of a message, these ask for a revision. */
+const MANNERS = wordSet(`
+    shorter longer briefer simpler plainer clearer warmer cooler softer firmer kinder gentler sharper tighter lighter
+    stronger bolder punchier funnier friendlier casual formal`);
+const ENDS_REQUEST = /^(?:\W*$|,? (?:please|pls|and)\b)/i;
+
 const LITERALS = wordSet('True False None Null null true false undefined NaN');
 const OPENS_CLAUSE = /(?:^|[,;.!?] |\b(?:and|or|then|please|pls|to|you|we|i|will|can|not) )$/i;
 
@@ -50,6 +56,7 @@ export function isNamesake(text: string, span: Span): boolean {
     const [word = ''] = words;
     const [left, right] = [before(text, span.start, 100), text.slice(span.end, span.end + 100)];
     if (LITERALS.has(found)) return true;
+    if (left.trim() === '' && words.every((one) => MANNERS.has(one)) && ENDS_REQUEST.test(right)) return true;
     if (words.length === 1 && EPONYMS.has(word) && NAMED_THING.test(right)) return true;
     if (found === word && ORDINARY_NAME_WORDS.has(word)) {
         return OPENS_CLAUSE.test(left) && /^ (?:the|an?|my|your|our|their|this|it|them)\b/.test(right);

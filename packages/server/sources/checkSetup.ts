@@ -39,7 +39,11 @@ export async function* checkSetup(settings: Settings): AsyncGenerator<CheckResul
     const log = createLog('silent');
     const lifecycle = new Lifecycle(log);
     try {
-        const services = await startServices(settings, log, lifecycle);
+        const { services, endSetup } = await startServices(settings, log, lifecycle);
+        if (services.tenant.isDemo)
+            await (await import('@/demo/models/startStandInModels')).startStandInModels(services);
+        await organisationApply(services);
+        await endSetup();
         yield { part: 'Database and scanner', ok: true, message: 'Ready, and the master key fits' };
         yield* checkModels(services);
     } catch (error) {
@@ -51,8 +55,6 @@ export async function* checkSetup(settings: Settings): AsyncGenerator<CheckResul
 }
 
 async function* checkModels(services: Services): AsyncGenerator<CheckResult> {
-    if (services.tenant.isDemo) await (await import('@/demo/models/startStandInModels')).startStandInModels(services);
-    await organisationApply(services);
     const enabled = (await services.db.select().from(models).orderBy(models.id)).filter((model) => model.enabled);
     if (enabled.length === 0)
         yield {

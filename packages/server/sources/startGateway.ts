@@ -8,6 +8,7 @@ import type { Settings } from '@/settings';
 import { cannotListen } from '@/setupError';
 import { Cipher } from '@/storage/cipher';
 import { claimDatabase } from '@/storage/claimDatabase';
+import type { Storage } from '@/storage/database';
 import { loadMasterKey } from '@/storage/masterKey';
 import { openPostgres } from '@/storage/openPostgres';
 import { startJobs } from '@/storage/startJobs';
@@ -24,10 +25,11 @@ export interface Gateway {
 export async function startGateway(settings: Settings, log: Logger): Promise<Gateway> {
     const lifecycle = new Lifecycle(log);
     try {
-        const services = await startServices(settings, log, lifecycle);
+        const { services, endSetup } = await startServices(settings, log, lifecycle);
         await startWorkers(services);
         const api = await buildApi(services);
         if (services.tenant.isDemo) await (await import('@/demo/startDemo')).startDemo(api, services);
+        await endSetup();
         if (settings.metrics) await (await import('@/api/serveMetrics')).serveMetrics(api, services, settings.metrics);
         lifecycle.onStop(() => drain(api));
         const url = await api
@@ -46,17 +48,23 @@ async function drain(api: Api): Promise<void> {
     await api.close().finally(() => clearInterval(closingIdle));
 }
 
-export async function startServices(settings: Settings, log: Logger, lifecycle: Lifecycle): Promise<Services> {
+/** The caller creates its queues and first rows, and then calls `endSetup`. */
+export async function startServices(
+    settings: Settings,
+    log: Logger,
+    lifecycle: Lifecycle,
+): Promise<{ services: Services } & Pick<Storage, 'endSetup'>> {
     // The scanner's processes load while the database opens.
     const scannerStart = startScanner({ workers: settings.scanWorkers, log });
     const scannerOrNothing = scannerStart.catch(() => undefined);
     lifecycle.onStop(async () => (await scannerOrNothing)?.close());
 
-    const { db, notifier, jobsConnection } = settings.databaseUrl
+    const { db, notifier, jobsConnection, endSetup } = settings.databaseUrl
         ? await openPostgres(settings.databaseUrl, lifecycle, log)
         : await (await import('@/storage/openEmbedded')).openEmbedded(settings.dataDir, lifecycle);
     const cipher = new Cipher(loadMasterKey(settings));
     const tenant = await claimDatabase(db, cipher, settings);
     const jobs = await startJobs(jobsConnection, lifecycle, log);
-    return { settings, log, lifecycle, db, cipher, notifier, jobs, tenant, scanner: await scannerStart };
+    const scanner = await scannerStart;
+    return { services: { settings, log, lifecycle, db, cipher, notifier, jobs, tenant, scanner }, endSetup };
 }

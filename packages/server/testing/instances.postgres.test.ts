@@ -25,7 +25,6 @@ const via = (at: number, user: ApiClient) => new ApiClient(instances[at].url, us
 beforeAll(async () => {
     [postgres, provider] = await Promise.all([startPostgres(['fsync=off']), RecordingProvider.start()]);
     environment = { DATABASE_URL: postgres.url, GATEWAY_MASTER_KEY: randomBytes(32).toString('base64') };
-    // Together, so that they race for the migrations.
     await Promise.all([start(0), start(1)]);
     demo = await new DemoDriver(instances[0].url, provider).connect();
 });

@@ -22,4 +22,6 @@ export interface Storage {
     db: Database;
     notifier: Notifier;
     jobsConnection: PgBoss.Db;
+    /** Until this is called, other instances wait to set the database up. */
+    endSetup(): Promise<void>;
 }

@@ -30,6 +30,7 @@ export async function openEmbedded(dataDir: string, lifecycle: Lifecycle): Promi
     return {
         db: db as unknown as Database,
         notifier: new Notifier(() => undefined),
+        endSetup: async () => undefined,
         jobsConnection: {
             // pg-boss sends scripts of several statements, which only exec() takes, and only without values.
             executeSql: async (text, values) =>

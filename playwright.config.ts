@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './e2e/support/findChromium';
+import { findChromium } from './scripts/lib/findChromium.mjs';
 
 export default defineConfig({
     testDir: 'e2e',

@@ -4,7 +4,7 @@ import { type Browser, chromium, type Page } from '@playwright/test';
 import { AppDriver } from '../e2e/support/appDriver';
 import { startBuiltGateway } from '../e2e/support/builtGateway';
 import { ChatDriver } from '../e2e/support/chatDriver';
-import { findChromium } from '../e2e/support/findChromium';
+import { findChromium } from './lib/findChromium.mjs';
 
 const FOLDER = new URL('../docs/screenshots/', import.meta.url);
 const PHONE = { width: 390, height: 780 };

@@ -1,7 +1,7 @@
 // Draws the icons and splash pictures in this folder from the logo's shapes: npm run icons -w @gateway/app
 import { join } from 'node:path';
 import { chromium } from '@playwright/test';
-import { findChromium } from '../../../e2e/support/findChromium';
+import { findChromium } from '../../../scripts/lib/findChromium.mjs';
 import logo from '../sources/theme/logo.json';
 
 interface Picture {

@@ -31,16 +31,16 @@ export class Policy {
         return strictest(categories.map((category) => this.rules.actions[category]));
     }
 
-    /** The detections that aren't on the never-flag list. */
-    unexcused(text: string, detections: readonly Detection[]): readonly Detection[] {
-        if (this.neverFlag.size === 0) return detections;
-        return detections.filter(({ start, end }) => !this.neverFlag.has(foldForMatch(text.slice(start, end))));
+    /** Whether the value is on the never-flag list. */
+    excuses(value: string): boolean {
+        return this.neverFlag.size > 0 && this.neverFlag.has(foldForMatch(value));
     }
 
     /** The unexcused detections and the custom terms, which nothing excuses, in reading order. */
     findingsIn(text: string, detections: readonly Detection[]): Detection[] {
+        const unexcused = detections.filter(({ start, end }) => !this.excuses(text.slice(start, end)));
         // Terms come first, so that one names a span that is also guessed to be something else.
-        return withoutRepeats([...this.terms.find(text), ...this.unexcused(text, detections)]);
+        return withoutRepeats([...this.terms.find(text), ...unexcused]);
     }
 }
 

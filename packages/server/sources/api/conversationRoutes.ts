@@ -13,9 +13,8 @@ import {
 import type { Api } from '@/api/api';
 import { conversationCreate } from '@/app/conversations/conversationCreate';
 import { conversationDelete } from '@/app/conversations/conversationDelete';
-import { conversationOwned } from '@/app/conversations/conversationOwned';
+import { conversationRead } from '@/app/conversations/conversationRead';
 import { conversationsList } from '@/app/conversations/conversationsList';
-import { asConversation } from '@/app/conversations/conversationTitle';
 import { conversationUpdate } from '@/app/conversations/conversationUpdate';
 import { messageModelView } from '@/app/messages/messageModelView';
 import { messageOriginals } from '@/app/messages/messageOriginals';
@@ -46,11 +45,8 @@ export function conversationRoutes(api: Api, services: Services): void {
         (request) => conversationsList(services, request.actor, request.query),
     );
 
-    api.get(
-        '/conversations/:id',
-        { config, schema: { summary: 'Read a conversation', params, response } },
-        async (request) =>
-            asConversation(services, await conversationOwned(services, request.actor, request.params.id)),
+    api.get('/conversations/:id', { config, schema: { summary: 'Read a conversation', params, response } }, (request) =>
+        conversationRead(services, request.actor, request.params.id),
     );
 
     api.patch(

@@ -1,5 +1,5 @@
 import type { Notice } from '@gateway/contract';
-import { type MarkedText, type Policy, type RestoredText, Restorer, remarkText } from '@gateway/guard';
+import { type MarkedText, type Policy, type RestoredText, Restorer } from '@gateway/guard';
 import { type SQL, sql } from 'drizzle-orm';
 import type { AuditEntry } from '@/app/audit/auditWrites';
 import { inputRoom, newestTurns, tooLongFor } from '@/app/chat/contextWindow';
@@ -89,7 +89,7 @@ export class ChatFront implements Front {
         // If the policy has changed since the prompt was accepted, the prompt counts as history.
         const isRemarked = policy !== this.judged.policy;
         const parts = isRemarked
-            ? memory.screening.assign(this.prompt.parts.map((part) => remarkText(part, policy)))
+            ? memory.screening.assign(this.prompt.parts.map((part) => memory.screening.rejudge(part, policy)))
             : this.prompt.parts;
         const { marked, system, passages } = contextClear(this.context, memory.screening, policy);
         const question = Outgoing.paragraphs([...passages, messageOutgoing({ ...this.prompt, parts }, policy)]);

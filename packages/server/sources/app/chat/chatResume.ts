@@ -1,5 +1,5 @@
 import { type Category, type ChatConfirm, type ChatRetry, LIMITS } from '@gateway/contract';
-import { confirmWarnings, isRemoved, remarkText, withoutAsking } from '@gateway/guard';
+import { confirmWarnings, isRemoved, withoutAsking } from '@gateway/guard';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { auditCommit } from '@/app/audit/auditWrites';
 import { memoryTake } from '@/app/chat/conversationMemory';
@@ -15,6 +15,8 @@ import { bodyOf, type OpenMessage } from '@/app/messages/openMessage';
 import { findingsEvent } from '@/app/messages/promptBubble';
 import { policyCurrent } from '@/app/policy/policyCurrent';
 import { type Verdict, verdictOn } from '@/app/policy/verdict';
+import { lessonsRedacted } from '@/app/vault/lessons';
+import { vaultValuesOf } from '@/app/vault/vault';
 import { GatewayError, notFound } from '@/gatewayError';
 import type { Services } from '@/services';
 import { conversations, lessons, messages, submissions } from '@/storage/schema';
@@ -122,7 +124,7 @@ async function resend(
     return turnStream(services, turn, async () => {
         const memory = await memoryTake(services, turn, stored.position);
         const policy = await policyCurrent(services);
-        const remarked = stored.parts.map((part) => remarkText(part, policy));
+        const remarked = stored.parts.map((part) => memory.screening.rejudge(part, policy));
         const verdict = verdictOn(remarked);
         if (verdict.blockedFor && stored.status === 'complete')
             return refuseRetry(services, turn, setup, verdict, verdict.blockedFor);
@@ -140,14 +142,15 @@ async function resend(
             // It keeps its status until the audit commits, so a failure before then loses and sends nothing.
             store: async (prompt, fields) => {
                 await services.db.transaction(async (tx) => {
-                    const taught = losesOriginals
-                        ? []
-                        : await tx.select().from(lessons).where(eq(lessons.messageId, prompt.id));
+                    const taught = await tx.select().from(lessons).where(eq(lessons.messageId, prompt.id));
+                    const held = new Set(vaultValuesOf(prompt.parts, prompt.createdAt).map(({ original }) => original));
                     await tx.delete(messages).where(eq(messages.id, prompt.id));
                     const rewritten = messageInsertWrites(services, turn, { ...prompt, status: stored.status }, fields);
                     await writeTogether(tx, [
                         ...rewritten,
-                        insertRows(lessons, taught),
+                        prompt.status === 'blocked'
+                            ? undefined
+                            : insertRows(lessons, losesOriginals ? lessonsRedacted(services, taught, held) : taught),
                         countersWrite(turn, memory.screening),
                     ]);
                 });

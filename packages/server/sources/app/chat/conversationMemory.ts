@@ -1,4 +1,4 @@
-import { literalPlaceholders, type Policy, remarkText } from '@gateway/guard';
+import { literalPlaceholders, type Policy } from '@gateway/guard';
 import { and, eq, inArray, lt } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { messageOutgoing } from '@/app/chat/promptWording';
@@ -20,7 +20,7 @@ export interface HistoryItem {
 
 /** A conversation's sent prompts and replies, decrypted, with what was found in them. */
 export class ConversationMemory {
-    /** Values that newer custom terms found in earlier messages, which the vault doesn't have yet. */
+    /** Values that a newer policy found in earlier messages, which the vault doesn't have yet. */
     readonly unsavedValues: VaultValue[] = [];
     /** When its first original expires, after which it must be read again. */
     staleAt = Infinity;
@@ -57,7 +57,7 @@ export class ConversationMemory {
 
     private clear(message: OpenMessage, policy: Policy): Outgoing {
         const saved = new Set(message.parts.flatMap(({ marks }) => marks.map(({ placeholder }) => placeholder)));
-        const parts = message.parts.map((part) => this.screening.book.assign(remarkText(part, policy)));
+        const parts = message.parts.map((part) => this.screening.book.assign(this.screening.rejudge(part, policy)));
         for (const value of vaultValuesOf(parts, message.createdAt)) {
             if (!saved.has(value.placeholder)) this.unsavedValues.push(value);
         }

@@ -91,7 +91,7 @@ function withValuesOf(
     { memory: { screening }, policy }: JudgedPrompt,
 ): OpenMessage {
     if (texts.every(({ detections }) => detections.length === 0)) return prompt;
-    screening.findingsIn(texts, policy);
+    screening.study(texts, policy);
     const parts = prompt.parts.map((part) =>
         discardOriginals(withoutAsking(screening.remark(part, policy)), isRemoved),
     );

@@ -1,6 +1,7 @@
 import { type Conversation, LIMITS } from '@gateway/contract';
-import { type MarkedText, maskAll } from '@gateway/guard';
+import { type MarkedText, maskAll, type Policy } from '@gateway/guard';
 import type { ConversationRow } from '@/app/conversations/conversationOwned';
+import { cacheableText } from '@/app/policy/cacheableText';
 import { expiryOf } from '@/app/vault/vault';
 import type { Services } from '@/services';
 
@@ -37,10 +38,12 @@ export function titleFields(
     };
 }
 
-export function asConversation({ cipher }: Services, row: ConversationRow): Conversation {
+/** Only a conversation with no title yet needs no `policy`. */
+export function asConversation({ cipher }: Services, row: ConversationRow, policy?: Policy): Conversation {
     const { id, modelId, assistantId, useCompanyData, restoredTitle, titleExpiresAt } = row;
-    const maskedTitle = row.maskedTitle ? cipher.open(row.maskedTitle, `conversations.maskedTitle:${id}`) : '';
+    const storedTitle = row.maskedTitle ? cipher.open(row.maskedTitle, `conversations.maskedTitle:${id}`) : '';
     const isRestorable = restoredTitle && titleExpiresAt && titleExpiresAt > new Date();
-    const title = isRestorable ? cipher.open(restoredTitle, `conversations.restoredTitle:${id}`) : maskedTitle;
+    const title = isRestorable ? cipher.open(restoredTitle, `conversations.restoredTitle:${id}`) : storedTitle;
+    const maskedTitle = policy ? cacheableText({ text: storedTitle, marks: [] }, policy) : '';
     return { id, title, maskedTitle, modelId, assistantId, useCompanyData, updatedAt: row.updatedAt.toISOString() };
 }

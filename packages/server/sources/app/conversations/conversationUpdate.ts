@@ -2,7 +2,8 @@ import type { Conversation, ConversationUpdate } from '@gateway/contract';
 import { discardOriginals, isRemoved, markText } from '@gateway/guard';
 import { and, eq } from 'drizzle-orm';
 import { conversationOwned, ownedBy } from '@/app/conversations/conversationOwned';
-import { asConversation, type TitleFields, titleFields } from '@/app/conversations/conversationTitle';
+import { conversationRead } from '@/app/conversations/conversationRead';
+import { type TitleFields, titleFields } from '@/app/conversations/conversationTitle';
 import type { Actor } from '@/app/identity/actor';
 import { EMPTY_TEXT } from '@/app/messages/openMessage';
 import { modelChosen } from '@/app/models/modelChosen';
@@ -37,7 +38,7 @@ export async function conversationUpdate(
             choices.modelId ? recentModelWrite(actor, choices.modelId) : undefined,
         ]);
     }
-    return asConversation(services, await conversationOwned(services, actor, id));
+    return conversationRead(services, actor, id);
 }
 
 /** A title never reaches a model, but it is stored and cached, so it is masked like a prompt. */

@@ -4,6 +4,7 @@ import { and, desc, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import { ownedBy } from '@/app/conversations/conversationOwned';
 import { asConversation } from '@/app/conversations/conversationTitle';
 import type { Actor } from '@/app/identity/actor';
+import { policyCurrent } from '@/app/policy/policyCurrent';
 import { searchWords, splitSearchWords } from '@/app/vault/searchWords';
 import { badInput } from '@/gatewayError';
 import type { Services } from '@/services';
@@ -22,6 +23,7 @@ export async function conversationsList(
     const wanted = foldForMatch(q).trim();
     const hasAllWords = containsAll(splitSearchWords(searchWords(services, actor.id, wanted)));
     const batchSize = wanted ? SEARCH_BATCH : limit + 1;
+    const policy = await policyCurrent(services);
     const found: Conversation[] = [];
     for (let from = cursor; found.length <= limit; ) {
         const rows = await services.db
@@ -31,7 +33,7 @@ export async function conversationsList(
             .orderBy(desc(conversations.updatedAt), desc(conversations.id))
             .limit(batchSize);
         for (const row of rows) {
-            const conversation = asConversation(services, row);
+            const conversation = asConversation(services, row, policy);
             if (row.hasAllWords || foldForMatch(conversation.title).includes(wanted)) found.push(conversation);
             from = cursorAt(conversation);
         }

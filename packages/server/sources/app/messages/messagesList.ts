@@ -1,5 +1,5 @@
 import type { Message, Page, PageQuery } from '@gateway/contract';
-import { maskAll } from '@gateway/guard';
+import type { Policy } from '@gateway/guard';
 import { and, desc, eq, lt } from 'drizzle-orm';
 import { conversationOwned } from '@/app/conversations/conversationOwned';
 import type { Actor } from '@/app/identity/actor';
@@ -7,6 +7,8 @@ import { sourceTitles } from '@/app/knowledge/sourceTitles';
 import { type MessageRow, messagesOpen } from '@/app/messages/messagesOpen';
 import { attachmentsOf, bodyOf, type OpenMessage } from '@/app/messages/openMessage';
 import { bubbleOf } from '@/app/messages/promptBubble';
+import { cacheableText } from '@/app/policy/cacheableText';
+import { policyCurrent } from '@/app/policy/policyCurrent';
 import { badInput } from '@/gatewayError';
 import type { Services } from '@/services';
 import { messages } from '@/storage/schema';
@@ -36,17 +38,18 @@ export async function messagesList(
         .limit(limit + 1);
     const rows = newest.slice(0, limit).reverse();
     const sourceIds = [...new Set(rows.flatMap((row) => row.sourceIds))];
-    const [opened, titles] = await Promise.all([
+    const [policy, opened, titles] = await Promise.all([
+        policyCurrent(services),
         messagesOpen(services, rows),
         sourceIds.length > 0 ? sourceTitles(services, actor, sourceIds) : new Map<string, string>(),
     ]);
     return {
-        items: opened.map((message) => asMessage(message, titles)),
+        items: opened.map((message) => asMessage(message, titles, policy)),
         nextCursor: newest.length > limit ? String(rows[0]?.position) : null,
     };
 }
 
-function asMessage(message: MessageRow & OpenMessage, titles: Map<string, string>): Message {
+function asMessage(message: MessageRow & OpenMessage, titles: Map<string, string>, policy: Policy): Message {
     const { id, role, status, notices, error, modelUsed } = message;
     const body = bodyOf(message);
     const restored = body.marks.flatMap(({ start, end, action, lost, placeholder }) => {
@@ -61,11 +64,11 @@ function asMessage(message: MessageRow & OpenMessage, titles: Map<string, string
         modelUsed,
         ...(role === 'user' ? { ...bubbleOf(body), restored: [] } : { text: body.text, findings: [], restored }),
         // The app keeps this on disk, so a reply that couldn't be scanned gives none.
-        maskedText: message.scanned ? maskAll(body).text : '',
+        maskedText: message.scanned ? cacheableText(body, policy) : '',
         attachments: attachmentsOf(message).map(({ fileId, name }) => ({
             fileId,
             name: name.text,
-            maskedName: maskAll(name).text,
+            maskedName: cacheableText(name, policy),
         })),
         sources: message.sourceIds.map((sourceId, at) => ({
             index: at + 1,

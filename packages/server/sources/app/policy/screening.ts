@@ -22,9 +22,9 @@ export interface KnownValue {
     category: Category;
 }
 
-/** A value to catch again. A redacted one may not be stored as it is. */
+/** A value to catch again: a redacted one may not be stored as it is, and an excused one only if its excuse ends. */
 export interface Lesson extends KnownValue {
-    isRedacted: boolean;
+    fate: 'kept' | 'redacted' | 'excused';
 }
 
 const HEALTH_WORDS = new Set<FindingType>(['CONDITION', 'DRUG', 'PROCEDURE']);
@@ -36,6 +36,8 @@ export class Screening {
     recognise: (text: string) => KnownValue[] = () => [];
     private readonly known = new KnownValues();
     private readonly learned = new Set<string>();
+    private readonly excused = new Map<string, KnownValue>();
+    private unexcused: { policy: Policy; values: KnownValues } | undefined;
     private lessons: Lesson[] = [];
 
     constructor(counters?: PlaceholderBook['counters']) {
@@ -48,6 +50,12 @@ export class Screening {
         this.known.add(value);
     }
 
+    /** Notes a value that was found, but left readable because it was on the never-flag list. */
+    noteExcused(value: KnownValue): void {
+        this.excused.set(value.text, value);
+        this.unexcused = undefined;
+    }
+
     /** What the texts screened since the last call taught, to be stored with their message. */
     takeLessons(): Lesson[] {
         const { lessons } = this;
@@ -55,23 +63,35 @@ export class Screening {
         return lessons;
     }
 
-    /** Each text's findings under the policy. What is found in one text is caught in the others too. */
-    findingsIn(texts: readonly ScannedText[], policy: Policy): Detection[][] {
-        for (const { text } of texts) for (const value of this.recognise(text)) this.learn(value);
-        // The scanner has already followed a lone text's own values through it.
-        const isAlone = texts.length === 1 && this.learned.size === 0;
+    /** Learns the values that were detected in the texts. */
+    study(texts: readonly ScannedText[], policy: Policy): void {
         for (const scanned of texts) {
             for (const lesson of lessonsIn(scanned, policy)) {
-                this.learn(lesson);
+                if (lesson.fate === 'excused') this.noteExcused(lesson);
+                else this.learn(lesson);
                 this.lessons.push(lesson);
             }
         }
+    }
+
+    /** Each text's findings under the policy. What is found in one text is caught in the others too. */
+    findingsIn(texts: readonly ScannedText[], policy: Policy): Detection[][] {
+        this.noLongerExcused(policy);
+        for (const { text } of texts) for (const value of this.recognise(text)) this.learn(value);
+        // The scanner has already followed a lone text's own values through it.
+        const isAlone = texts.length === 1 && this.learned.size === 0;
+        this.study(texts, policy);
         return texts.map(({ text, detections }) =>
             policy.findingsIn(text, isAlone ? detections : [...detections, ...this.known.find(text)]),
         );
     }
 
-    /** A marked text under `policy`, with the values that have become known since. */
+    /** A stored text under `policy`: its actions, its terms, and what it has taken off the never-flag list. */
+    rejudge(marked: MarkedText, policy: Policy): MarkedText {
+        return remarkText(marked, policy, this.noLongerExcused(policy).find(marked.text));
+    }
+
+    /** A marked text under `policy`, with all the values that have become known since. */
     remark(marked: MarkedText, policy: Policy): MarkedText {
         return remarkText(marked, policy, this.known.find(marked.text));
     }
@@ -81,23 +101,35 @@ export class Screening {
         for (const marked of texts) this.book.reserve(literalPlaceholders(marked));
         return texts.map((marked) => this.book.assign(marked));
     }
+
+    /** Learns, and gives, the once excused values that `policy` flags. */
+    private noLongerExcused(policy: Policy): KnownValues {
+        if (this.unexcused?.policy !== policy) {
+            this.unexcused = { policy, values: new KnownValues() };
+            for (const value of this.excused.values()) {
+                if (policy.excuses(value.text)) continue;
+                this.unexcused.values.add(value);
+                this.learn(value);
+            }
+        }
+        return this.unexcused.values;
+    }
 }
 
 /** A health word is followed only where the user raised it, or every "pain" in a reply would flag the next prompt. */
 function lessonsIn({ text, detections, isFromUser }: ScannedText, policy: Policy): Lesson[] {
-    const flagged = policy.unexcused(text, detections);
-    if (flagged.length === 0) return [];
+    if (detections.length === 0) return [];
     const removed = policy
-        .findingsIn(text, flagged)
+        .findingsIn(text, detections)
         .filter(({ category }) => ['redact', 'block'].includes(policy.actionFor([category])));
     const isRemovedAt = new Uint8Array(removed.length > 0 ? text.length : 0);
     for (const { start, end } of removed) isRemovedAt.fill(1, start, end);
-    return flagged
+    return detections
         .filter(({ type }) => isFromUser || !HEALTH_WORDS.has(type))
-        .map(({ start, end, type, category }) => ({
-            text: text.slice(start, end),
-            type,
-            category,
-            isRedacted: isRemovedAt.subarray(start, end).includes(1),
-        }));
+        .flatMap(({ start, end, type, category }): Lesson[] => {
+            const value = { text: text.slice(start, end), type, category };
+            const isRemoved = isRemovedAt.subarray(start, end).includes(1);
+            if (policy.excuses(value.text)) return isRemoved ? [] : [{ ...value, fate: 'excused' }];
+            return [{ ...value, fate: isRemoved ? 'redacted' : 'kept' }];
+        });
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, gt, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, isNull, or, type SQL, sql } from 'drizzle-orm';
 import { type KnownValue, type Lesson, Screening } from '@/app/policy/screening';
 import { wordHasher, wordsOf } from '@/app/vault/searchWords';
 import { expiryOf, type Owner, type VaultValue } from '@/app/vault/vault';
@@ -8,43 +8,70 @@ import { lessons } from '@/storage/schema';
 import { insertRows } from '@/storage/writeTogether';
 
 interface StoredLessons {
-    values: KnownValue[];
+    values?: KnownValue[];
     /** Words of redacted values, with a keyed hash as their `text`. */
-    traces: KnownValue[];
+    traces?: KnownValue[];
+    excused?: KnownValue[];
 }
 
 /** A name is followed by its parts. A card is found by its form anyway, and its hash could be guessed. */
-function tracedWords({ text, type, category }: Lesson): string[] {
-    const words = wordsOf(text);
-    return type === 'PERSON' || (words.length === 1 && category !== 'PCI') ? words : [];
+function tracesOf(services: Services, conversationId: string, redacted: readonly KnownValue[]): KnownValue[] {
+    if (redacted.length === 0) return [];
+    const hashOf = wordHasher(services, conversationId);
+    return redacted.flatMap(({ text, type, category }) => {
+        const words = wordsOf(text);
+        const isTraced = type === 'PERSON' || (words.length === 1 && category !== 'PCI');
+        return isTraced ? words.map((word) => ({ text: hashOf(word), type, category })) : [];
+    });
+}
+
+type LessonsRow = typeof lessons.$inferSelect;
+
+function rowOf({ cipher }: Services, place: Omit<LessonsRow, 'id' | 'content'>, stored: StoredLessons): LessonsRow {
+    const id = randomUUID();
+    return { ...place, id, content: cipher.seal(stored, `lessons:${id}`) };
+}
+
+function openRow({ cipher }: Services, { id, content }: LessonsRow): Required<StoredLessons> {
+    return { values: [], traces: [], excused: [], ...cipher.open<StoredLessons>(content, `lessons:${id}`) };
 }
 
 /** Keeps what a message taught for as long as its originals, so that any instance catches later mentions. */
 export function lessonsWrite(
     services: Services,
-    owner: Owner,
+    { conversationId }: Owner,
     message: { id: string; createdAt: Date },
     taught: readonly Lesson[],
 ): SQL | undefined {
-    if (taught.length === 0) return undefined;
-    const hashOf = wordHasher(services, owner.conversationId);
-    const stored: StoredLessons = { values: [], traces: [] };
-    for (const lesson of new Map(taught.map((each) => [each.text, each])).values()) {
-        const { text, type, category } = lesson;
-        if (!lesson.isRedacted) stored.values.push({ text, type, category });
-        else for (const word of tracedWords(lesson)) stored.traces.push({ text: hashOf(word), type, category });
+    const distinct = [...new Map(taught.map((lesson) => [lesson.text, lesson])).values()];
+    const withFate = (wanted: Lesson['fate']): KnownValue[] =>
+        distinct.flatMap(({ fate, ...value }) => (fate === wanted ? [value] : []));
+    const excused = withFate('excused');
+    const place = { messageId: message.id, conversationId };
+    const rows: LessonsRow[] = [];
+    if (excused.length > 0) rows.push(rowOf(services, { ...place, expiresAt: null }, { excused }));
+    if (excused.length < distinct.length) {
+        const stored = { values: withFate('kept'), traces: tracesOf(services, conversationId, withFate('redacted')) };
+        rows.push(rowOf(services, { ...place, expiresAt: expiryOf(message.createdAt) }, stored));
     }
-    const id = randomUUID();
-    const content = services.cipher.seal(stored, `lessons:${id}`);
-    return insertRows(lessons, [
-        {
-            id,
-            messageId: message.id,
-            conversationId: owner.conversationId,
-            content,
-            expiresAt: expiryOf(message.createdAt),
-        },
-    ])?.append(sql` on conflict do nothing`);
+    return insertRows(lessons, rows)?.append(sql` on conflict do nothing`);
+}
+
+/** A message's lessons once it has lost some originals: all but those that it still holds become traces. */
+export function lessonsRedacted(
+    services: Services,
+    rows: readonly LessonsRow[],
+    held: ReadonlySet<string>,
+): LessonsRow[] {
+    return rows.map((row) => {
+        const { values, traces, excused } = openRow(services, row);
+        const lost = values.filter(({ text }) => !held.has(text));
+        return rowOf(services, row, {
+            values: values.filter(({ text }) => held.has(text)),
+            traces: [...traces, ...tracesOf(services, row.conversationId, lost)],
+            excused,
+        });
+    });
 }
 
 /** Picks up a conversation's screening from its vault and its lessons. */
@@ -60,10 +87,16 @@ export async function screeningLoad(
     const rows = await services.db
         .select()
         .from(lessons)
-        .where(and(eq(lessons.conversationId, conversationId), gt(lessons.expiresAt, new Date())));
+        .where(
+            and(
+                eq(lessons.conversationId, conversationId),
+                or(isNull(lessons.expiresAt), gt(lessons.expiresAt, new Date())),
+            ),
+        );
     const traced = new Map<string, KnownValue>();
-    for (const { id, content } of rows) {
-        const { values, traces } = services.cipher.open<StoredLessons>(content, `lessons:${id}`);
+    for (const row of rows) {
+        const { values, traces, excused } = openRow(services, row);
+        for (const value of excused) screening.noteExcused(value);
         for (const value of values) screening.learn(value);
         for (const trace of traces) traced.set(trace.text, trace);
     }

@@ -151,7 +151,8 @@ export const lessons = pgTable(
         messageId: ownerMessage(),
         conversationId: uuid('conversation_id').notNull(),
         content: sealed('content').notNull(),
-        expiresAt: moment('expires_at').notNull(),
+        /** Null for never-flag values, which stay readable in the message for as long as it lasts. */
+        expiresAt: moment('expires_at'),
     },
     (table) => [index().on(table.messageId), index().on(table.conversationId), index().on(table.expiresAt)],
 );

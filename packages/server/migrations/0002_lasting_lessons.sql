@@ -1,0 +1,1 @@
+ALTER TABLE "lessons" ALTER COLUMN "expires_at" DROP NOT NULL;

@@ -1,6 +1,7 @@
 import {
     connectionCreateSchema,
     connectionSchema,
+    connectionSettingsSchema,
     connectionUpdateSchema,
     idParamsSchema,
     pageSchema,
@@ -9,6 +10,7 @@ import {
 import type { Api } from '@/api/api';
 import { connectionDelete, connectionSyncNow, connectionUpdate } from '@/app/knowledge/connectionChange';
 import { connectionCreate } from '@/app/knowledge/connectionCreate';
+import { connectionSettingsGet, connectionSettingsUpdate } from '@/app/knowledge/connectionSettings';
 import { connectionsList } from '@/app/knowledge/connectionsList';
 import { sourceOpen } from '@/app/knowledge/sourceOpen';
 import type { Services } from '@/services';
@@ -49,6 +51,33 @@ export function connectionRoutes(api: Api, services: Services): void {
             },
         },
         (request) => connectionUpdate(services, request.actor, request.params.id, request.body),
+    );
+
+    api.get(
+        '/connections/:id/settings',
+        {
+            config,
+            schema: {
+                summary: "A connection's settings, without its secret",
+                params,
+                response: { 200: connectionSettingsSchema },
+            },
+        },
+        (request) => connectionSettingsGet(services, request.params.id),
+    );
+
+    api.put(
+        '/connections/:id/settings',
+        {
+            config,
+            schema: {
+                summary: "Replace a connection's name, settings and mapping, and sync it",
+                params,
+                body: connectionSettingsSchema,
+                response,
+            },
+        },
+        (request) => connectionSettingsUpdate(services, request.actor, request.params.id, request.body),
     );
 
     api.post(

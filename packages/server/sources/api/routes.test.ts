@@ -20,6 +20,7 @@ const ROUTES = {
         GET /policies  PUT /policies  POST /policies/preview  GET /access  PUT /access  GET /users  PATCH /users/:id
         POST /models  PATCH /models/:id  DELETE /models/:id  POST /models/:id/test
         POST /connections  PATCH /connections/:id  DELETE /connections/:id  POST /connections/:id/sync
+        GET /connections/:id/settings  PUT /connections/:id/settings
         GET /audit  GET /audit/live  GET /audit/export  PUT /insights/settings
         GET /alerts  GET /alert-recipients  GET /alert-rules  POST /alert-rules  DELETE /alert-rules/:id`,
     key: 'GET /v1/models  POST /v1/chat/completions',

@@ -3,6 +3,7 @@ import type { ConnectionCreate } from '@gateway/contract';
 import type { Connector, GroupMap } from '@/connectors/connector';
 import { googleDriveConnector } from '@/connectors/googleDrive/googleDriveConnector';
 import { serviceAccountKey } from '@/connectors/googleDrive/serviceAccount';
+import { groupsByFolder, groupsByName, prefixOf } from '@/connectors/groupMaps';
 import { localConnector } from '@/connectors/local/localConnector';
 import { localRoot, requireSubfolders } from '@/connectors/local/localRoot';
 import { microsoft365Connector } from '@/connectors/microsoft365/microsoft365Connector';
@@ -27,6 +28,18 @@ export function openConnector({ type, settings }: ConnectionCreate, gateway: Set
 
 export function groupMapOf({ settings }: ConnectionCreate): GroupMap {
     return 'folders' in settings ? settings.folders : 'prefixes' in settings ? settings.prefixes : settings.groups;
+}
+
+/** The groups to which some document may be open under the first mapping, and closed under the second. */
+export function groupsNarrowed(before: ConnectionCreate, after: ConnectionCreate): string[] {
+    const readersUnder = (connection: ConnectionCreate): ((name: string) => string[]) => {
+        const map = groupMapOf(connection);
+        const [byName, byFolder] = [groupsByName(map), groupsByFolder(map)];
+        return (name) => ('groups' in connection.settings ? byName([name.trim()]) : byFolder(prefixOf(name)));
+    };
+    const [was, is] = [readersUnder(before), readersUnder(after)];
+    const names = Object.keys({ ...groupMapOf(before), ...groupMapOf(after) });
+    return [...new Set(names.flatMap((name) => was(name).filter((id) => !is(name).includes(id))))];
 }
 
 /** Throws a `SourceError` for the mistakes that show without calling the source. */

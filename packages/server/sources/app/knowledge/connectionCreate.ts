@@ -20,15 +20,19 @@ export function connectionRow(
     return { id, tenantId: tenant.id, type, name, settings: cipher.seal(input, `connections.settings:${id}`) };
 }
 
-/** Adds a connection and starts its first sync. It is open to no group until it is granted. */
-export async function connectionCreate(services: Services, actor: Actor, input: ConnectionCreate): Promise<Connection> {
+/** Refuses the mistakes that show without calling the source. */
+export async function connectionCheck(services: Services, input: ConnectionCreate): Promise<void> {
     const mapped = Object.values(groupMapOf(input)).flat();
     if (mapped.length === 0) throw badInput('Map at least one of its folders or groups to a group of yours');
     await groupsRequire(services, [...new Set(mapped)]);
     await checkSettings(input, services.settings).catch((error) => {
         throw error instanceof SourceError ? badInput(error.message) : error;
     });
+}
 
+/** Adds a connection and starts its first sync. It is open to no group until it is granted. */
+export async function connectionCreate(services: Services, actor: Actor, input: ConnectionCreate): Promise<Connection> {
+    await connectionCheck(services, input);
     const id = randomUUID();
     await auditChange(services, actor, { type: 'connection_change', detail: `Added ${input.name}` }, async (tx) => {
         await tx.insert(connections).values(connectionRow(services, id, input));

@@ -3,7 +3,7 @@ import { isInAudience } from '@/app/assistants/assistantAudience';
 import type { Actor } from '@/app/identity/actor';
 import { assistants, connections, documents } from '@/storage/schema';
 
-function uuids(ids: readonly string[]): SQL {
+export function uuids(ids: readonly string[]): SQL {
     return sql`${sql.param(ids)}::uuid[]`;
 }
 

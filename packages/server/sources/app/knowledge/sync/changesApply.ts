@@ -2,6 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { and, eq, inArray } from 'drizzle-orm';
 import { fingerprint } from '@/app/knowledge/fingerprint';
 import { inBatches } from '@/app/knowledge/inBatches';
+import { type SyncRun, unlessEdited } from '@/app/knowledge/sync/syncRun';
 import type { Changes, SourceDocument } from '@/connectors/connector';
 import type { Services } from '@/services';
 import { documents } from '@/storage/schema';
@@ -18,13 +19,9 @@ export interface StaleDocument extends SourceDocument {
  * Removes what is gone and changes who may read the rest, all before any slow reading begins.
  * Returns the documents that have to be read. Those that no group may read aren't kept at all.
  */
-export async function changesApply(
-    services: Services,
-    connectionId: string,
-    changes: Changes,
-    signal: AbortSignal,
-): Promise<StaleDocument[]> {
+export async function changesApply(services: Services, run: SyncRun, changes: Changes): Promise<StaleDocument[]> {
     const { db } = services;
+    const { connectionId, signal } = run;
     const idOf = (key: string): string => fingerprint(services, [connectionId, key]);
     const ours = eq(documents.connectionId, connectionId);
     const gone = new Set(
@@ -55,7 +52,9 @@ export async function changesApply(
         for (const document of listed) {
             const row = stored.get(document.id);
             if (row && row.aclGroupIds.join() !== document.groupIds.join()) {
-                await db.update(documents).set({ aclGroupIds: document.groupIds }).where(eq(id, row.id));
+                await unlessEdited(services, run, (tx) =>
+                    tx.update(documents).set({ aclGroupIds: document.groupIds }).where(eq(id, row.id)),
+                );
             }
             if (document.groupIds.length === 0) {
                 if (row) gone.add(row.id);
@@ -67,6 +66,8 @@ export async function changesApply(
         await nextTurn();
     }
 
-    for (const ids of inBatches(gone, BATCH)) await db.delete(documents).where(and(ours, inArray(documents.id, ids)));
+    for (const ids of inBatches(gone, BATCH)) {
+        await unlessEdited(services, run, (tx) => tx.delete(documents).where(and(ours, inArray(documents.id, ids))));
+    }
     return stale;
 }

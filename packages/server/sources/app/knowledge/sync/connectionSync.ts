@@ -4,6 +4,7 @@ import { and, eq, lte, ne, type SQL, sql } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { changesApply } from '@/app/knowledge/sync/changesApply';
 import { documentRefresh } from '@/app/knowledge/sync/documentRefresh';
+import { SettingsEdited } from '@/app/knowledge/sync/syncRun';
 import { isLapsed, NEW_LEASE_END, whileLeased } from '@/app/knowledge/whileLeased';
 import { SourceError } from '@/connectors/connector';
 import { openConnector } from '@/connectors/openConnector';
@@ -40,12 +41,12 @@ export async function connectionSync(services: Services, id: string): Promise<vo
     if (!row) return;
 
     const isOurs = and(eq(connections.id, id), eq(connections.leaseId, leaseId));
-    // Once the connection is disabled this changes nothing, so the next renewal ends the sync.
+    // Once the connection is disabled or edited this changes nothing, so the next renewal ends the sync.
     const update = (values: Update): Promise<unknown[]> =>
         db
             .update(connections)
             .set(values)
-            .where(and(isOurs, ne(connections.status, 'disabled')))
+            .where(and(isOurs, ne(connections.status, 'disabled'), eq(connections.settings, row.settings)))
             .returning({ id: connections.id });
     const docCount = sql`(select count(*) from ${documents} where ${documents.connectionId} = ${id} and ${documents.passageCount} > 0)`;
 
@@ -54,7 +55,7 @@ export async function connectionSync(services: Services, id: string): Promise<vo
         () => update({ leaseEndsAt: NEW_LEASE_END }),
         async (signal) => {
             const outcome = await syncRound(services, row, signal, () => update({ docCount })).catch((err): Update => {
-                if (signal.aborted) return {};
+                if (signal.aborted || err instanceof SettingsEdited) return {};
                 const isKnown = err instanceof SourceError || err instanceof SearchUnavailable;
                 log.warn({ err, connectionId: id }, 'a sync failed');
                 const error = isKnown ? err.message : "The sync failed unexpectedly. The gateway's log has more.";
@@ -82,7 +83,8 @@ async function syncRound(
         isFeedTrusted && row.syncCursor ? cipher.open(row.syncCursor, cursorIdentity) : undefined,
     );
     const isListing = !changes.removedKeys;
-    const stale = await changesApply(services, row.id, changes, signal);
+    const run = { connectionId: row.id, settings: row.settings, connector, signal };
+    const stale = await changesApply(services, run, changes);
     if (isListing && changes.documents.length > 0 && changes.documents.every(({ groupIds }) => groupIds.length === 0)) {
         throw new SourceError("None of the source's documents is open to a mapped group. Check the mapping.");
     }
@@ -94,8 +96,7 @@ async function syncRound(
     for (const document of stale) {
         signal.throwIfAborted();
         if (Date.now() > roundEnd) return {};
-        if (!(await documentRefresh(services, { connectionId: row.id, connector, signal }, document)))
-            isSettled = false;
+        if (!(await documentRefresh(services, run, document))) isSettled = false;
         if (Date.now() - shownAt < PROGRESS_MS) continue;
         shownAt = Date.now();
         await showProgress();

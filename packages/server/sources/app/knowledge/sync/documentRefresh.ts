@@ -2,18 +2,13 @@ import { LIMITS } from '@gateway/contract';
 import { eq } from 'drizzle-orm';
 import { documentClear, documentIndex } from '@/app/knowledge/documentIndex';
 import type { StaleDocument } from '@/app/knowledge/sync/changesApply';
-import { type Connector, DocumentError, SourceError } from '@/connectors/connector';
+import { type SyncRun, unlessEdited } from '@/app/knowledge/sync/syncRun';
+import { DocumentError, SourceError } from '@/connectors/connector';
 import { type Extraction, TOO_LARGE } from '@/documents/extraction';
 import { extractText } from '@/documents/extractText';
 import { SearchUnavailable } from '@/embedding/searchUnavailable';
 import type { Services } from '@/services';
 import { documents } from '@/storage/schema';
-
-export interface SyncRun {
-    connectionId: string;
-    connector: Connector;
-    signal: AbortSignal;
-}
 
 /**
  * Reads and indexes one document, or records why it can't be. False if it is worth another try at the next sync.
@@ -30,10 +25,12 @@ export async function documentRefresh(services: Services, run: SyncRun, document
     };
     const record = (outcome: { version: string | null; problem?: string }): Promise<unknown> =>
         db.update(documents).set(outcome).where(eq(documents.id, id));
-    await db
-        .insert(documents)
-        .values({ id, connectionId: run.connectionId, ...described })
-        .onConflictDoUpdate({ target: documents.id, set: described });
+    await unlessEdited(services, run, (tx) =>
+        tx
+            .insert(documents)
+            .values({ id, connectionId: run.connectionId, ...described })
+            .onConflictDoUpdate({ target: documents.id, set: described }),
+    );
     await documentClear(services, id);
 
     try {

@@ -34,7 +34,8 @@ export class Screening {
     readonly book: PlaceholderBook;
     /** Finds in a text the redacted values of earlier turns, of which only hashes were kept. */
     recognise: (text: string) => KnownValue[] = () => [];
-    private readonly known = new KnownValues();
+    private readonly index = new KnownValues();
+    private readonly unindexed: KnownValue[] = [];
     private readonly learned = new Set<string>();
     private readonly excused = new Map<string, KnownValue>();
     private unexcused: { policy: Policy; values: KnownValues } | undefined;
@@ -47,7 +48,7 @@ export class Screening {
     learn(value: KnownValue): void {
         if (this.learned.has(value.text)) return;
         this.learned.add(value.text);
-        this.known.add(value);
+        this.unindexed.push(value);
     }
 
     /** Notes a value that was found, but left readable because it was on the never-flag list. */
@@ -100,6 +101,12 @@ export class Screening {
     assign(texts: readonly MarkedText[]): MarkedText[] {
         for (const marked of texts) this.book.reserve(literalPlaceholders(marked));
         return texts.map((marked) => this.book.assign(marked));
+    }
+
+    /** Indexed on first use, which for a lone prompt is after its first token, or never. */
+    private get known(): KnownValues {
+        for (const value of this.unindexed.splice(0)) this.index.add(value);
+        return this.index;
     }
 
     /** Learns, and gives, the once excused values that `policy` flags. */

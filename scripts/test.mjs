@@ -1,6 +1,6 @@
 // Runs every test, installing what each needs. `npm test -- unit e2e` runs only the parts named.
 import { buildServer } from './lib/buildServer.mjs';
-import { buildWeb, EXPO } from './lib/buildWeb.mjs';
+import { buildWeb, EXPO, WORKERS } from './lib/buildWeb.mjs';
 import { install } from './lib/install.mjs';
 import { startPostgres } from './lib/postgresServer.mjs';
 import { run } from './lib/run.mjs';
@@ -23,8 +23,8 @@ const PARTS = {
         server.stop();
     },
     phone() {
-        run('jest', [], EXPO);
-        run('npm', ['run', 'export:native'], EXPO);
+        run('jest', ['--maxWorkers', WORKERS], EXPO);
+        run('npm', ['run', 'export:native', '--', '--no-minify', '--max-workers', WORKERS], EXPO);
     },
     e2e() {
         installBrowser();

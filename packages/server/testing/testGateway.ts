@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createLog } from '@/log';
@@ -18,6 +18,8 @@ export async function startTestGateway(environment: Record<string, string> = {})
     const folder = mkdtempSync(join(tmpdir(), 'gateway-test-'));
     const provider = await RecordingProvider.start();
     const server = process.env.TEST_DATABASE_URL;
+    const emptyDatabase = process.env.TEST_EMPTY_DATABASE;
+    if (emptyDatabase) cpSync(emptyDatabase, join(folder, 'data/database'), { recursive: true });
     const settings = readSettings({
         ...process.env,
         GATEWAY_PORT: '0',

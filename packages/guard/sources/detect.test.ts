@@ -29,6 +29,36 @@ describe('with the model', () =>
         Is Jenkins or Travis better for a Django app? Explain Bayes' theorem too.`,
     ));
 
+describe('words that only look like names', () =>
+    testMarked(
+        (text) => detect(text, tagger),
+        `
+        Kayak returns
+        Harbor_Hire_2026.pdf
+        # Kayak Repairs⏎⏎Bring the boat to the workshop.
+        Create any Lien on the Bonds, i.e. a charge
+        Q. Did you see «PERSON Rosalind»?⏎A. No.
+        Work out a Wells score, explain Virchow's triad and draft a Tomlin order
+        «PERSON Sean» budget.xlsx
+        «PERSON Hargreaves» discharge letter.docx
+        «PERSON Sparrow» is late today
+        «PERSON Okafor»'s score was 9, and the «PERSON Okafor» chart is ready
+        «PERSON Anna»'s sign off is needed`,
+    ));
+
+describe('scripts without case, with the model', () =>
+    testMarked(
+        (text) => detect(text, tagger),
+        `
+        1,«PERSON 王伟»,30⏎2,«PERSON 李娜»,41
+        «PERSON 山田太郎»
+        请联系 «PERSON John Smith» 处理这个问题
+        谢谢
+        안녕하세요
+        함수 추출
+        شكرا جزيلا`,
+    ));
+
 test('a one-word request for a revision is no name, though the word can be one', async () => {
     for (const text of ['Shorter', 'Warmer, please', 'Casual.']) expect(await valuesIn(text)).toEqual([]);
     expect(await valuesIn('Please ring Mr Shorter today')).toEqual(['Shorter']);
@@ -58,7 +88,7 @@ test('scans that interleave give what each gives alone', async () => {
     expect(interleaved).toEqual([await detect(texts[0], silentTagger), await detect(texts[1], silentTagger)]);
 });
 
-test.each(['1 ', 'a@', '[', 'a', '\u0301', '%41', 'token:a'])(
+test.each(['1 ', 'a@', '[', 'a', '\u0301', '%41', 'token:a', '患者王', 'นาย', 'itis'])(
     'gets through %j repeated, to what follows',
     async (fragment) => {
         const text = `${fragment.repeat(200_000 / fragment.length)}\nWrite to ruth@post.example`;

@@ -53,11 +53,18 @@ const TRAILING = regex('uy')`
     |\d{4,5}(?: [A-Z]{2})? ${NAME}
     )(?![\p{L}\d]|[/.:-]\d)`;
 
+/** A house or street with no number, and its village, before a postcode. */
+const UNNUMBERED = regex('u')`
+    (?:${NAME} ){1,3}(?:Cottage|House|Farm|Lodge|Barn|Rectory|Manor|${STREET_TYPES})(?:${GAP}${PLACE}){0,4}${GAP}$`;
+const OPENS_WITH_POSTCODE = new RegExp(UK_POSTCODE, 'y');
+
 const CROSS_STREET = regex('uy')`\.? (?:and|&) ${PLACE}(?<!\.)`;
 
 /** Takes in the house number and flat before a street, and the town and postcode after it. */
 export function wholeAddress(text: string, span: Span): Span {
-    const start = span.start - (LEADING.exec(before(text, span.start, 30))?.[0].length ?? 0);
+    let { start } = span;
+    if (matchAt(OPENS_WITH_POSTCODE, text, start)) start -= UNNUMBERED.exec(before(text, start, 80))?.[0].length ?? 0;
+    start -= LEADING.exec(before(text, start, 30))?.[0].length ?? 0;
     let { end } = span;
     if (/^(?:the )?corner of /.test(text.slice(start, start + 14)))
         end += matchAt(CROSS_STREET, text, end)?.[0].length ?? 0;

@@ -72,3 +72,8 @@ describe('names that their place gives away', () =>
         first_name: str⏎last_name = row["last_name"]
         Her maiden name is «PERSON Key», selon M. «PERSON Crow», and patient «PERSON J.B». saw «PERSON 山田»さん
         Thank you, Mr President`));
+
+describe('places without a number, and networks', () =>
+    cases(`
+        She lives at «ADDRESS Rose Cottage, Mill Lane, Little Haddon, NN6 8AS» now
+        Allow 10.0.0.0/8 but not «IP_ADDRESS 10.4.2.7»/24`));

@@ -67,3 +67,15 @@ describe('prose', () =>
         The password is 12 characters long, and a password is case-sensitive.
         Write a password policy. Password: required. The secret is patience.
         The key commit is 9fceb02d0ae598e95dc970b74767f19372d61af9`));
+
+describe('scripts and access codes', () =>
+    cases(`
+        requests.get(url, auth=("admin", "«CREDENTIAL Tr1cky-one»")) but not auth=(user, password)
+        echo 'deploy:«CREDENTIAL Tr1cky-one»' | chpasswd
+        ConvertTo-SecureString "«CREDENTIAL Tr1cky-one»" -AsPlainText -Force
+        jdbc:oracle:thin:app/«CREDENTIAL Tr1cky-one@db01:1521/ORCL»
+        net use Z: share /user:svc «CREDENTIAL Tr1cky-one»
+        snmp-server community «CREDENTIAL Tr1cky-one» RO
+        What does ConvertTo-SecureString do, and are snmp-server community strings safe?
+        The door code is «CREDENTIAL 7731», and my backup codes: «CREDENTIAL 8841-2290, 7712-0934»
+        Gate code 403 means forbidden`));

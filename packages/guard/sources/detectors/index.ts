@@ -4,19 +4,22 @@ import { cardCode } from './cardDetails';
 import { confidential } from './confidential';
 import { authorizationHeader, commandPassword, urlPassword } from './credentials/connection';
 import { namedKey } from './credentials/namedKey';
-import { loginPair, passphrase, password, passwordBeforeItsName } from './credentials/password';
+import { accessCode, loginPair, passphrase, password, passwordBeforeItsName } from './credentials/password';
 import { privateKey } from './credentials/privateKey';
 import { randomToken, tokenFormat } from './credentials/tokenFormat';
 import { email, spelledEmail } from './email';
 import { birthDate, dateBeforeItsLabel } from './fields/birthDate';
 import { COLUMN_FIELDS } from './fields/columnFields';
 import { columns } from './fields/columns';
+import { hl7Segment } from './fields/hl7';
 import { bankAccount, governmentId, insuranceNumber, plainAccount, postcode, recordNumber } from './fields/identifiers';
 import { labelled } from './fields/labelled';
+import { conditionByStem, drugByStem, statedForeignTerm } from './health/foreignTerms';
 import { clinicalShorthand, dosedDrug, injury, statedTerm } from './health/healthTerms';
 import { iban } from './iban';
 import { ipv4, ipv6 } from './ipAddress';
-import { honouredName, initials, introducedName, labelledName, titledName } from './names/statedName';
+import { CASELESS_NAME_RULES } from './names/caselessName';
+import { everydayName, initials, introducedName, labelledName, titledName } from './names/statedName';
 import { nationalId, nhsNumber } from './nationalId';
 import { phone } from './phone';
 import type { Rule } from './rule';
@@ -28,9 +31,9 @@ export const LITERAL_RULES: readonly Rule[] = [urlPassword, commandPassword, pas
 
 export const RULES: readonly Rule[] = [
     ...[email, spelledEmail, phone, address, ipv4, ipv6],
-    ...[titledName, labelledName, introducedName, initials, honouredName],
+    ...[titledName, labelledName, introducedName, initials, everydayName, ...CASELESS_NAME_RULES],
     ...[card, cardCode, iban, nationalId, nhsNumber],
-    ...[...FIELDS.map(labelled), dateBeforeItsLabel, columns([...FIELDS, ...COLUMN_FIELDS])],
+    ...[...FIELDS.map(labelled), dateBeforeItsLabel, columns([...FIELDS, ...COLUMN_FIELDS]), hl7Segment],
     ...[
         privateKey,
         tokenFormat,
@@ -39,8 +42,9 @@ export const RULES: readonly Rule[] = [
         passphrase,
         passwordBeforeItsName,
         loginPair,
+        accessCode,
         randomToken,
     ],
-    ...[statedTerm, clinicalShorthand, injury, dosedDrug],
+    ...[statedTerm, clinicalShorthand, injury, dosedDrug, statedForeignTerm, conditionByStem, drugByStem],
     confidential,
 ];

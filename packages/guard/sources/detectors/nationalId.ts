@@ -39,6 +39,7 @@ const FORMATS: Format[] = [
     { noun: 'Canadian social insurance number', shape: String.raw`\d{3}-\d{3}-\d{3}`, check: ['CA', 'sin'] },
     { noun: 'Brazilian CPF', shape: String.raw`\d{3}\.\d{3}\.\d{3}-\d\d`, check: ['BR', 'cpf'] },
     { noun: 'Mexican CURP', shape: String.raw`[A-Z]{4}\d{6}[HM][A-Z]{5}[A-Z\d]\d`, check: ['MX', 'curp'] },
+    { noun: 'Indian tax number', shape: String.raw`[A-Z]{3}P[A-Z]\d{4}[A-Z]` },
     { noun: 'Chinese resident id', shape: String.raw`\d{6}(?:19|20)\d\d[01]\d[0-3]\d{4}[\dX]`, check: ['CN', 'ric'] },
 ];
 const EXACT = FORMATS.map((format) => ({ ...format, exact: new RegExp(`^${format.shape}$`, 'i') }));

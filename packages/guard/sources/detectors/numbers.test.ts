@@ -72,3 +72,17 @@ describe('columns', () =>
         note⇥Date of birth⏎"a, b"⇥«BIRTH_DATE 2 July 1991»
         def login(user, password, port):⏎    connect(host, timeout, port)
         user;password⏎root;«CREDENTIAL sunflower»⏎⏎That is all`));
+
+describe('tables of people', () =>
+    cases(`
+        Name,Age⏎«PERSON Gift Long»,61
+        | Employee | Manager | Rating |⏎|---|---|---|⏎| «PERSON Dawn Price» | «PERSON Ravi» | 4 |
+        Name,Price⏎Camp Stove,40
+        Feature,Employee,Manager⏎Payslips,View,Edit`));
+
+describe('hospital and immigration records', () =>
+    cases(`
+        Hosp No: «RECORD_ID RX4471902», Unit No: «RECORD_ID H0448120», but unit no 1204
+        A-number «GOV_ID A 212 448 907», PAN «GOV_ID ABCPE1234F», and her SIN is «GOV_ID 046 454 286»
+        PID|1||«RECORD_ID 8821^^^MR»||«PERSON AMES^RUTH»||«BIRTH_DATE 19640312»|F|||«ADDRESS 18 ELM^^DAYTON»⏎NK1|1|«PERSON AMES^TOM»|SPO
+        PID|USER|COMMAND`));

@@ -1,7 +1,8 @@
 import type { Detection } from '../detection';
 import type { Span } from '../normalise/view';
-import type { Tagger, TagLabel } from '../tagger/types';
+import type { TaggedSpan, Tagger, TagLabel } from '../tagger/types';
 import { isNamesake } from './names/isNamesake';
+import { isStrayWord } from './names/isStrayWord';
 import { separateNames } from './names/separateNames';
 import { finding, type Pause } from './rule';
 import { slicesOf } from './slices';
@@ -16,8 +17,10 @@ const REASONS: Record<TagLabel, string> = {
     PROCEDURE: "A procedure, in a text about a person's health",
 };
 
-const namesIn = (text: string, span: Span, tagger: Tagger): Span[] =>
-    separateNames(text, span, tagger).filter((name) => !isNamesake(text, name));
+const namesIn = (text: string, span: TaggedSpan, tagger: Tagger): Span[] =>
+    separateNames(text, span, tagger).filter(
+        (name) => !isNamesake(text, name) && !isStrayWord(text, { ...name, score: span.score }, tagger),
+    );
 
 /** What the statistical model finds in normalised `text`. */
 export async function tagged(text: string, tagger: Tagger, pause: Pause): Promise<Detection[]> {

@@ -4,7 +4,7 @@ export const wordSet = (words: string): ReadonlySet<string> => new Set(words.tri
 /** Folded, like every list here. */
 export const PARTICLES = wordSet(`
     van von vom der den de del della delle degli di da das do dos du des la las le les lo los el al bin binti bint
-    ibn ben bat abu ter ten te zu zum zur af av y e i op het mac mc st san`);
+    ibn ben bat abu ter ten te zu zum zur af av y e i op het ap mac mc st san`);
 
 export const TITLES = wordSet(`
     mr mrs ms miss mx dr doctor prof professor sir dame lord lady rev fr nurse judge officer captain capt sgt
@@ -58,3 +58,10 @@ export const ORDINARY_NAME_WORDS = wordSet(`
     alba alegre amparo blanca blanco bravo bueno calle campo campos casa casas clara cruz delgado dolores flor
     flores franco fuentes guerra luz mar mayor mesa moreno nieves paz pilar prado real rey reyes rico rio rios
     rosa rubio salvador santos sierra sol soledad torres valle vega`);
+
+/** Names that the model's word list calls ordinary, though in a text about people they are more often names. */
+export const WORD_LIKE_NAMES = wordSet(`
+    ace allen alma bacon banda barb basil bella bender bo brandy burger cara chan cho colon dan darin dee dick dino drake
+    ed ella flora garner gil gloria han hart hicks ho holt homer ida ira jewel jo julio kitty leo levy li linda ling lynch
+    ma mai marco mayo meg mia mina misty mo molly ned ng norma ola pace patty peck pena raven rocky rosemary sal sean shin
+    sims stout su sung teddy ty victoria vu wang willy winters woo woody yang yi yu`);

@@ -28,13 +28,17 @@ export const commandPassword: Rule = {
         |\b(?:sshpass|docker login|az login|mongo(?:sh)?)\b[^\n]{0,120}? -p ?
         |\bsqlcmd\b[^\n]{0,120}? -P ?|\bredis-cli\b[^\n]{0,120}? -a[ ]
         |\bcurl\b[^\n]{0,200}? (?:-u ?|--user[ =])["']?[^\s:]{1,80}:
+        |\bauth ?= ?(?:\w{1,20})?\(["'][^"'\n]{1,80}["'], ?(?=["'])|\bjdbc:oracle:\w{1,8}:\w{1,40}/
+        |\becho ["']?[\w.-]{1,40}:(?=[^\n]{1,100}chpasswd)|\bConvertTo-SecureString (?:-String )?(?=["']|\S{1,200} -As)|\bsnmp-server community[ ]
+        |\bnet use\b[^\n]{0,120}? /user:\S{1,80} (?![/*])
         |--(?:[a-z]{1,12}-)?(?:password|passwd|pass|token|api-key|secret)[ ]
         |\b(?:IDENTIFIED BY|identified by|PASSWORD|with password) (?=["']))
         ["']?(${ARGUMENT})`,
     read(match) {
         const value = match[1] as string;
         const isProse =
-            match[0].startsWith('--') && /^(?:flag|option|argument|and|or|to|is|in|on|for|with|do|does)$/.test(value);
+            /^(?:--|snmp|net)/.test(match[0]) &&
+            /^(?:flag|option|argument|and|or|to|is|in|on|for|with|do|does|strings?|fails|gives)$/.test(value);
         return isSecretValue(value) && !isProse
             ? [finding('CREDENTIAL', tailOf(match, value), 'A password in a command')]
             : [];

@@ -70,6 +70,13 @@ export const loginPair: Rule = {
     },
 };
 
+export const accessCode: Rule = {
+    pattern: regex('gi')`
+        \b(?:(?:door|gate|alarm|safe|keypad|lock ?box|key ?safe|access|entry|verification|one-time|2fa|mfa|backup|recovery) codes?|(?<!erlang.)otp)
+        (?: (?:is|was|are))?[ :=]{1,3}((?!\d{3}\b(?! \d))\d{3,8}(?:(?:[ -]|, )\d{3,8}){0,19})\b`,
+    read: (match) => [finding('CREDENTIAL', tailOf(match, match[1] as string), 'Named as an access code')],
+};
+
 const PROSE =
     /\b(?:the|and|not|too|for|that|with|than|you|your|very|used|must|should|being|still|only|\w+(?:ed|ly))\b/i;
 

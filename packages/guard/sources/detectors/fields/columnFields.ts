@@ -1,12 +1,24 @@
+import { CASELESS_NAME_LABEL } from '../names/caselessName';
 import { type Field, labels } from './field';
 
 const ANY_WORDS = /(?!(?:n\/?a|none|null|nil|unknown|tbd|no|yes)$)[^\s:-].{0,120}/iy;
+const NAME = /(?!(?:n\/a|none|null|unknown|string|text|varchar|total|yes)$)\p{L}[\p{L}\p{M} .,'·・-]{1,60}$/iuy;
 const column = (type: Field['type'], noun: string, label: string, value = ANY_WORDS): Field => ({
     type,
     noun,
     label,
     value,
 });
+
+/** Products and servers have names too, so this counts only beside a heading that `ABOUT_PEOPLE` matches. */
+export const PLAIN_NAME_COLUMN = column(
+    'PERSON',
+    'a name',
+    labels`name, nom, nombre, employee, manager, supervisor, first, last`,
+    NAME,
+);
+export const ABOUT_PEOPLE =
+    /^\W*employee ?[\t|;,]|(?<![a-z])(?:age|dob|birth|gender|sex|salary|ssn|mrn|nhs|job title|diagnosis|surname|vorname|prénom|apellidos?)(?![a-z])/i;
 
 /** Labels that settle what a cell is, though in running text they would prove little. */
 export const COLUMN_FIELDS: readonly Field[] = [
@@ -15,8 +27,8 @@ export const COLUMN_FIELDS: readonly Field[] = [
         'a name',
         labels`
             (?:first|last|full|given|family|middle|maiden|patient|employee|contact) name, surname, forename, patient,
-            vorname, nachname, prénom, apellidos?, cognome`,
-        /(?!(?:n\/a|none|null|unknown|string|text|varchar)$)\p{L}[\p{L} .,'-]{1,60}$/iuy,
+            vorname, nachname, prénom, apellidos?, cognome, ${CASELESS_NAME_LABEL}`,
+        NAME,
     ),
     column(
         'PHONE',

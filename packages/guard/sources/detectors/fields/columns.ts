@@ -1,6 +1,7 @@
 import type { Detection } from '../../detection';
 import type { Span } from '../../normalise/view';
 import { finding, matchAt, type Rule } from '../rule';
+import { ABOUT_PEOPLE, PLAIN_NAME_COLUMN } from './columnFields';
 import { type Field, NUMBER } from './field';
 
 export const IN_COLUMN = 'In a column labelled as';
@@ -30,7 +31,7 @@ const LONGEST_HEADING = 40;
 
 /** In CSV, a pasted spreadsheet or a Markdown table, a heading labels every cell below it. */
 export function columns(fields: readonly Field[]): Rule {
-    const headings = fields.map((field) => {
+    const headings = [...fields, PLAIN_NAME_COLUMN].map((field) => {
         const source = `^(?:[a-z]{2,12}(?:'s)?[ _.-]){0,${field.type === 'PERSON' ? 0 : 1}}${field.label}(?:[ _.-]?${NUMBER})?\\.?$`;
         return { field, heading: new RegExp(source, 'i') };
     });
@@ -45,7 +46,9 @@ export function columns(fields: readonly Field[]): Rule {
             if (!separator) return [];
             if (separator === ',' && CODE.test(header)) return [];
             const cells = cellsOf(header, separator);
-            const labelled = cells.map(({ start, end }) => fieldOf(header.slice(start, end)));
+            const labelled = cells
+                .map(({ start, end }) => fieldOf(header.slice(start, end)))
+                .map((field) => (field === PLAIN_NAME_COLUMN && !ABOUT_PEOPLE.test(header) ? undefined : field));
             // A row such as `DOB | 14/03/1987` holds its own value.
             if (cells.length < 2 || !labelled.some(Boolean) || /\d{3}/.test(header.replace(/20\d\d/g, ''))) return [];
             return readRows(text, index + line.length, separator, labelled);

@@ -60,3 +60,19 @@ describe('health as a topic', () =>
         Write a patient leaflet on a biopsy in 12 pt type
         Ask «PERSON Ruth Ames» to order the asthma posters
         What is the usual dose of ibuprofen 200 mg?`));
+
+describe('notes that name nobody', () =>
+    cases(`
+        82F «CONDITION UTI», confused
+        Bay 3: «CONDITION asthma» overnight
+        20M people have asthma`));
+
+describe('German, French and Spanish', () =>
+    cases(`
+        Der Patient hat «CONDITION Bluthochdruck» und nimmt «DRUG Ramipril»
+        Diagnose: «CONDITION Gürtelrose» seit Mai
+        Ma mère est atteinte d'un «CONDITION zona ophtalmique» et prend de l'«DRUG amoxicilline»
+        Mi madre padece «CONDITION artritis reumatoide» y toma «DRUG metotrexato»
+        Wie erkennt man eine Lungenentzündung?
+        Il est important de dépister le diabète tôt
+        ¿Cuál es la dosis de ibuprofeno para la artritis?`));

@@ -5,6 +5,7 @@ import { type Pause, regex } from '../rule';
 import { INJURY } from './healthTerms';
 
 const RELATIVE = `(?:wife|husband|partner|mother|father|mum|mom|dad|son|daughter|child|kid|baby|toddler|brother|sister|aunt|uncle|cousin|niece|nephew|grand\\w{2,8}|friend|boyfriend|girlfriend|colleague|coworker|boss|manager|neighbou?r|employee|client|customer|resident|student|tenant|patient|member|claimant|applicant)`;
+const FOREIGN_RELATIVE = `(?:mutter|vater|sohn|tochter|frau|mann|kind|mère|père|fils|fille|femme|mari|madre|padre|hij[oa]|espos[oa]|mujer|marido)`;
 /** Names are replaced by this sign before the patterns run. */
 const NAMED = '§';
 
@@ -12,14 +13,16 @@ const NAMED = '§';
 const CASE_NOTE = regex('i')`
     \b(?<!(?:to|for|like|am|'m) an? )(?:\d{1,3}|[a-z]{3,9})[ -](?:year|yr|month|week|day)s?[ -]old\b(?! (?:\w+ ){0,2}(?:rats|mice|house|car|company|building|laptop|code))
     |\b\d{1,3} ?(?:yo|y/o|y\.o\.)(?: ?[mf])?\b|\b\d\d ?[mf],? (?:with|w/|c/o|presents|pmh|hx)
+    |(?:^|\n)(?:\d\d[mf],? (?!(?:people|adults|patients|americans|users|cases|doses)\b)|(?:bed|bay) \d{1,3}[a-d]? ?[:,-])
+    |\b(?:(?:der|die|unsere?|meine?) patient(?:in)?|(?:le|la|notre|mon|ma) patiente?|(?:el|la|mi) paciente)\b|\bdiagn(?:ose|ostic|óstico) ?:
     |\b(?:(?<!\d ?)pt|pmhx?|hx|dx|hpi|c/o|s/p|h/o|r/o)\b(?![.=(]\w)
     |\b(?:chief complaint|discharge summary|past medical history|on admission|case report|we (?:report|describe|present) (?:a|the|two|three) (?:\w+ )?(?:case|patient))
     |\b(?:patient|diagnos[ie]s|medications?|meds|allergies|assessment|rx)["*]{0,2} ?:
     |\b(?:the|this|our|my) patient(?:'s)? (?!(?:safety|portal|education|leaflet|information|population|experience|should|can|may|must)\b)
     |(?:^|[.!?\n] ?)patient (?:is|was|has|had|reports|denies|presents|presented|takes|complains|with|on|${NAMED})`;
 
-const SUBJECT = `(?:\\b(?:i|he|she|they(?= (?:take|suffer|were diag))|(?:my|our|his|her|their|your|the|this|an?) (?:\\w+ )?${RELATIVE}|${RELATIVE}(?= (?:has|is|was))|(?:bed|bay|room) \\d{1,3}|ich|er|sie|il|elle|je|ella|él)|${NAMED})`;
-const HAS = `(?:(?:'ve|'s)(?: got| had)?|'m|have|has|had|got|am|is|was|are|take|takes|took|taking|uses?|using|needs?|gets?|started|starts|stopped|began|developed|caught|contracted|suffer\\w*|struggl\\w+|liv\\w+ with|battl\\w+|fighting|underwent|undergo\\w*|receiv\\w+|report\\w*|present\\w*|complain\\w*|recover\\w+|died|tested|feels?|experienc\\w+|manages|relapsed|survived|been|on|hat|habe|nimmt|leidet|souffre|prend|a|tiene|toma|padece)`;
+const SUBJECT = `(?:\\b(?:i|he|she|they(?= (?:take|suffer|were diag))|(?:my|our|his|her|their|your|the|this|an?) (?:\\w+ )?${RELATIVE}|${RELATIVE}(?= (?:has|is|was))|(?:bed|bay|room) \\d{1,3}|(?:meine?|mon|ma|mi) ${FOREIGN_RELATIVE}|ich|er|sie|il|elle|je|ella|él)|${NAMED})`;
+const HAS = `(?:(?:'ve|'s)(?: got| had)?|'m|have|has|had|got|am|is|was|are|take|takes|took|taking|uses?|using|needs?|gets?|started|starts|stopped|began|developed|caught|contracted|suffer\\w*|struggl\\w+|liv\\w+ with|battl\\w+|fighting|underwent|undergo\\w*|receiv\\w+|report\\w*|present\\w*|complain\\w*|recover\\w+|died|tested|feels?|experienc\\w+|manages|relapsed|survived|been|on|hat|habe|nimmt|leidet|souffre|prend|a|est atteinte?|ist(?= (?:schwanger|an))|wurde|fue|está|sufre|tiene|toma|padece)`;
 /** Someone has, takes or undergoes the term that follows. */
 const SOMEONE_HAS = regex(
     'i',

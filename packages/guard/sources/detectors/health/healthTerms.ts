@@ -35,7 +35,7 @@ export const clinicalShorthand: Rule = {
     pattern: regex('g')`
         \b(?:HTN|T[12]DM|DM2|DMII|COPD|CHF|CKD|ESRD|GERD|GORD|AFib|Afib|N?STEMI|DVT|UTI|TIA|CVA|OSA|HLD|PTSD|ADHD|OCD|MDD|PCOS
         |IBS|IBD|HIV|AIDS|MRSA|NSCLC|htn|t[12]dm|copd|chf|ckd|gerd|afib|uti|ptsd|adhd|hiv
-        |[Pp]regnant|[Mm]iscarriage|[Dd]iabetic|[Aa]sthmatic|[Ee]pileptic|[Aa]utistic|[Bb]ipolar|[Ss]uicidal
+        |[Pp]regnant|[Mm]iscarriage|[Dd]iabetic|[Aa]sthmatic|[Ee]pileptic|[Aa]utistic|[Bb]ipolar|[Ss]uicidal|[Dd]eaf|(?<=\b(?:in|to|into) )rehab
         |[A-TV-Z]\d\d\.\d{1,3}[A-Z]?)\b`,
     read: (match) => [finding('CONDITION', spanOf(match), 'Clinical shorthand or a diagnosis code')],
 };

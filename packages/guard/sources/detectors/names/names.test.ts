@@ -32,3 +32,9 @@ describe('whole names', () =>
         «PERSON Ida Lund» met «PERSON Bo Holm»; thank «PERSON Ida Lund», «PERSON Bo Holm»
         «PERSON Ruth Ames» Support and «PERSON Ruth» Friday
         «PERSON P. van der Hoek», «PERSON Lord Halifax» and «PERSON Ruth "Red" Ames-Quill»`));
+
+describe('everyday words as names', () =>
+    cases(`
+        «PERSON Will» said yes, but «PERSON April» disagrees
+        It is attached.⏎⏎Thanks,⏎«PERSON Hope»
+        Hi, Hope you are well. May I ask about the Bill, which says otherwise?`));

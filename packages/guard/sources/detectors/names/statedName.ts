@@ -1,6 +1,6 @@
 import { ORDINARY_NAME_WORDS, PARTICLES } from '../../terms/nameWords';
 import { labels } from '../fields/field';
-import { finding, type Rule, regex, tailOf } from '../rule';
+import { before, finding, type Rule, regex, spanOf, tailOf } from '../rule';
 
 const WORD = String.raw`\p{Lu}[\p{L}'-]{0,30}\p{L}`;
 const PARTICLE = `(?:${[...PARTICLES].filter((word) => word.length > 1).join('|')})`;
@@ -12,7 +12,7 @@ const OFFICES =
 /** The word after a form of address is a name, however ordinary it looks: "Mr Page", "Frau Klein". */
 export const titledName: Rule = {
     pattern: regex('gu')`
-        (?<![\p{L}\d]|\p{Lu}\p{Ll}{1,20} (?=Dr))(?:Mr|Mrs|Ms|Mx|Dr|Prof|(?<!(?:[Dd]ie|[Dd]er|[Ee]iner?|[Jj]ede|[a-z]{3}en?) )Frau|Herrn?|(?<=[\p{Ll},] )MM?(?=\.)|Mme|Mlle|Sra?|Sres|Srta|Dra)\.?[ ]
+        (?<![\p{L}\d]|\p{Lu}\p{Ll}{1,20} (?=Dr))(?:Mr|Mrs|MRS|Ms|Mx|Dr|Prof|(?<!(?:[Dd]ie|[Dd]er|[Ee]iner?|[Jj]ede|[a-z]{3}en?) )Frau|Herrn?|(?<=[\p{Ll},] )MM?(?=\.)|Mme|Mlle|Sra?|Sres|Srta|Dra)\.?[ ]
         ((?:\p{Lu}\. ?){0,3}(?:${PARTICLE} ){0,2}${WORD})`,
     read(match) {
         const name = match[1] as string;
@@ -58,9 +58,17 @@ export const initials: Rule = {
     read: (match) => [finding('PERSON', tailOf(match, match[1] as string), "A person's initials")],
 };
 
-/** Chinese, Japanese and Korean have no capitals, but put a form of address after a name. */
-export const honouredName: Rule = {
-    hint: /さん|様|氏|先生|女士|小姐|씨|님/,
-    pattern: /\p{sc=Han}{2,4}(?=さん|様|氏(?!名)|先生|女士|小姐)|(?<!\p{L})\p{sc=Hangul}{3}(?= ?[씨님])/gu,
-    read: (match) => [finding('PERSON', tailOf(match, match[0]), 'Stands before a form of address')],
+const GREETING = /\b(?:hi|hello|hey|dear|thanks|thank you|cheers|regards|best|sincerely)[,!]?\s{1,4}$/i;
+const SPEAKS = /^ (?:sa(?:id|ys)|told|ask(?:ed|s)|wants|thinks|wrote|replied|phoned|emailed|(?:dis)?agree[ds])\b/;
+
+/** Given names that the model nearly always reads as the word. */
+export const everydayName: Rule = {
+    pattern:
+        /\b(?:Will|May|April|June|August|Hope|Faith|Joy|Dawn|Summer|Gift|Precious|Sunny|Ray|Bill|Grant|Mark|Art)\b/g,
+    read(match, text) {
+        const span = spanOf(match);
+        const right = text.slice(span.end, span.end + 16);
+        const isGreeted = GREETING.test(before(text, span.start, 16)) && /^ ?(?:$|[,.!:\r\n])/.test(right);
+        return isGreeted || SPEAKS.test(right) ? [finding('PERSON', span, 'Greeted, signs or speaks')] : [];
+    },
 };

@@ -15,6 +15,7 @@ export type RouteParams = {
     ModelEditor: { modelId?: string } | undefined;
     Connections: undefined;
     ConnectionEditor: { connectionId?: string } | undefined;
+    ConnectionSettings: { connectionId: string };
     Activity: { tab?: 'alerts' } | undefined;
     Insights: undefined;
 };
@@ -46,6 +47,7 @@ export const ROUTES: Record<RouteName, RouteRule> = {
     ModelEditor: { path: 'admin/model/:modelId?', parent: 'Access' },
     Connections: { path: 'admin/connections', parent: 'Admin' },
     ConnectionEditor: { path: 'admin/connections/edit/:connectionId?', parent: 'Connections' },
+    ConnectionSettings: { path: 'admin/connections/settings/:connectionId', parent: 'Connections' },
     Activity: { path: 'admin/activity', parent: 'Admin' },
     Insights: { path: 'insights', roles: ['admin', 'viewer'] },
 };

@@ -3,6 +3,7 @@ import { AccessScreen } from '@/screens/admin/AccessScreen';
 import { ActivityScreen } from '@/screens/admin/ActivityScreen';
 import { AdminScreen } from '@/screens/admin/AdminScreen';
 import { ConnectionEditorScreen } from '@/screens/admin/ConnectionEditorScreen';
+import { ConnectionSettingsScreen } from '@/screens/admin/ConnectionSettingsScreen';
 import { ConnectionsScreen } from '@/screens/admin/ConnectionsScreen';
 import { ModelEditorScreen } from '@/screens/admin/ModelEditorScreen';
 import { PoliciesScreen } from '@/screens/admin/PoliciesScreen';
@@ -28,6 +29,7 @@ export const SCREENS: { [Name in RouteName]: ComponentType<ScreenProps<Name>> } 
     ModelEditor: ModelEditorScreen,
     Connections: ConnectionsScreen,
     ConnectionEditor: ConnectionEditorScreen,
+    ConnectionSettings: ConnectionSettingsScreen,
     Activity: ActivityScreen,
     Insights: InsightsScreen,
 };

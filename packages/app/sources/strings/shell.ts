@@ -36,6 +36,7 @@ export const shell = {
         ModelEditor: 'Model',
         Connections: 'Connections',
         ConnectionEditor: 'Connection',
+        ConnectionSettings: 'Edit connection',
         Activity: 'Activity & Alerts',
         Insights: 'Insights',
     },

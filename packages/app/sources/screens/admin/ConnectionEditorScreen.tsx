@@ -1,8 +1,10 @@
+import type { Connection, ConnectionSettings } from '@gateway/contract';
 import { type ReactElement, useEffect } from 'react';
 import { EmptyState, Loaded } from '@/components';
+import { gateway } from '@/gateway/client';
 import type { ScreenProps } from '@/navigation/routes';
 import { strings } from '@/strings';
-import { useWatchedConnections } from './adminQueries';
+import { refreshAccess, useWatchedConnections } from './adminQueries';
 import { ConnectionDetail } from './connections/ConnectionDetail';
 import { ConnectionForm } from './connections/ConnectionForm';
 
@@ -14,7 +16,13 @@ export function ConnectionEditorScreen({ route, navigation }: ScreenProps<'Conne
     const title = id ? (connection?.name ?? strings.shell.screens.ConnectionEditor) : strings.admin.connections.add;
     useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
-    if (!id) return <ConnectionForm onAdded={(connectionId) => navigation.setParams({ connectionId })} />;
+    async function add(input: ConnectionSettings): Promise<void> {
+        const added = await gateway.post<Connection>('/connections', input);
+        await refreshAccess();
+        navigation.setParams({ connectionId: added.id });
+    }
+
+    if (!id) return <ConnectionForm save={add} />;
     return (
         <Loaded query={connections}>
             {() =>

@@ -1,8 +1,10 @@
 import { CATEGORIES } from '@gateway/contract';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { Alert } from 'react-native';
 import { renderScreen, signInAs } from '@/testing/renderScreen';
 import { Refusal, standIn } from '@/testing/standInGateway';
 import { ConnectionEditorScreen } from './ConnectionEditorScreen';
+import { ConnectionSettingsScreen } from './ConnectionSettingsScreen';
 import { ConnectionsScreen } from './ConnectionsScreen';
 import { PoliciesScreen } from './PoliciesScreen';
 
@@ -12,7 +14,7 @@ const policy = (version: number, neverFlag: string[]) => ({
     neverFlag,
     policies: CATEGORIES.map((category) => ({ category, action: 'mask', customTerms: [] })),
 });
-const press = (name: string) => fireEventAsync.press(screen.getByRole('button', { name }));
+const press = async (name: string) => fireEventAsync.press(await screen.findByRole('button', { name }));
 
 beforeEach(async () => {
     standIn.on({
@@ -80,4 +82,39 @@ test("a bucket is sent with its own type's settings alone, and a refusal keeps t
         },
     });
     expect(screen.getByLabelText('Secret access key')).toHaveDisplayValue('secret');
+});
+
+test('an edit leaves the secret out, until a new endpoint needs it, and asks before changing the source', async () => {
+    const prefixes = { 'sales/': [SALES], 'sales/pay/': [] };
+    const settings = { region: 'eu-west-1', bucket: 'archive', accessKeyId: 'id', prefixes };
+    const route = '/connections/c1/settings';
+    standIn.on({
+        [`GET ${route}`]: { type: 'cloud_storage', name: 'Archive', settings },
+        [`PUT ${route}`]: new Refusal(409, 'changed', 'Reload it'),
+    });
+    const ask = jest
+        .spyOn(Alert, 'alert')
+        .mockImplementation((_title, _message, buttons) => buttons?.at(-1)?.onPress?.());
+    await renderScreen('ConnectionSettings', ConnectionSettingsScreen, { connectionId: 'c1' });
+    await fireEventAsync.changeText(await screen.findByLabelText('Display name'), 'Old files');
+    await press('Save');
+    await screen.findByText('Reload it');
+    expect(ask).not.toHaveBeenCalled();
+
+    await fireEventAsync.changeText(screen.getByLabelText('Endpoint (optional)'), 'https://s3.example');
+    await press('Save');
+    await screen.findByText('Enter it again to use it with a new address');
+    await fireEventAsync.changeText(screen.getByLabelText('Secret access key'), 'secret');
+    await press('Save');
+    await waitFor(() =>
+        expect(standIn.callsTo(`PUT ${route}`).map(({ body }) => body)).toEqual([
+            { type: 'cloud_storage', name: 'Old files', settings },
+            {
+                type: 'cloud_storage',
+                name: 'Old files',
+                settings: { ...settings, endpoint: 'https://s3.example', secretAccessKey: 'secret' },
+            },
+        ]),
+    );
+    expect(ask.mock.calls.map(([title]) => title)).toEqual(['Change the source?']);
 });

@@ -1,6 +1,8 @@
 import type { ModelDetail, ModelTest } from '@gateway/contract';
 import { type ReactElement, useState } from 'react';
 import { Banner, Group, Row, SwitchRow } from '@/components';
+import { dialogs } from '@/dialogs/dialogs';
+import { toast } from '@/dialogs/toast';
 import { gateway } from '@/gateway/client';
 import { useAction } from '@/hooks/useAction';
 import { strings } from '@/strings';
@@ -20,6 +22,14 @@ export function ModelControls({ model, hasEdits }: { model: ModelDetail; hasEdit
     const test = useAction(async () => {
         setResult(undefined);
         setResult(await gateway.post<ModelTest>(`${modelPath(model.id)}/test`, {}, { timeout: TEST_TIMEOUT_MS }));
+    });
+    const removeKey = useAction(async () => {
+        const question = { title: words.removeKeyTitle, message: words.removeKeyMessage };
+        if (!(await dialogs.confirm({ ...question, confirmLabel: strings.admin.remove, destructive: true }))) return;
+        await gateway.patch(modelPath(model.id), { apiKey: '' });
+        setResult(undefined);
+        await refreshAccess();
+        toast(words.keyRemoved);
     });
     return (
         <>
@@ -42,6 +52,15 @@ export function ModelControls({ model, hasEdits }: { model: ModelDetail; hasEdit
                     busy={test.isBusy}
                     onPress={() => test.run()}
                 />
+                {model.hasKey && (
+                    <Row
+                        destructive
+                        icon="key-outline"
+                        title={words.removeKey}
+                        busy={removeKey.isBusy}
+                        onPress={() => removeKey.run()}
+                    />
+                )}
             </Group>
             {result && <Banner tone={result.ok ? 'success' : 'error'} message={result.message} />}
         </>

@@ -1,4 +1,4 @@
-import type { Connection, ConnectionType } from '@gateway/contract';
+import { type ConnectionSettings, type ConnectionType, SETTING_ROLES } from '@gateway/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { Controller, useController, useFieldArray, useForm } from 'react-hook-form';
@@ -10,13 +10,11 @@ import { GroupChoice } from '@/forms/GroupChoice';
 import { SaveBar } from '@/forms/SaveBar';
 import { useSave } from '@/forms/useSave';
 import { VERBATIM } from '@/forms/verbatim';
-import { gateway } from '@/gateway/client';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { strings } from '@/strings';
 import { layout } from '@/theme/theme';
-import { refreshAccess } from '../adminQueries';
 import { TYPE_ICONS } from './connectionLook';
-import { connectionFormSchema, EMPTY_CONNECTION, EMPTY_RULE, type Setting, TYPES } from './connectionValues';
+import { connectionFormSchema, EMPTY_RULE, type Setting, TYPES, valuesOf } from './connectionValues';
 
 const INPUTS: Partial<Record<Setting, Partial<FieldProps>>> = {
     clientSecret: { secureTextEntry: true },
@@ -27,37 +25,43 @@ const INPUTS: Partial<Record<Setting, Partial<FieldProps>>> = {
     endpoint: { inputMode: 'url' },
 };
 
-export function ConnectionForm({ onAdded }: { onAdded: (id: string) => void }): ReactElement {
+interface ConnectionFormProps {
+    /** Given when editing, which keeps the type and, unless another is typed, the secret. */
+    saved?: ConnectionSettings;
+    /** Call `release` before leaving the screen. */
+    save: (input: ConnectionSettings, release: () => void) => Promise<void>;
+}
+
+export function ConnectionForm({ saved, save }: ConnectionFormProps): ReactElement {
     const words = strings.admin.connections;
-    const form = useForm({ resolver: zodResolver(connectionFormSchema), defaultValues: EMPTY_CONNECTION });
+    const form = useForm({ resolver: zodResolver(connectionFormSchema(saved)), defaultValues: valuesOf(saved) });
     const { control } = form;
+    const { isDirty } = form.formState;
     const type = useController({ control, name: 'type' }).field;
     const rules = useFieldArray({ control, name: 'rules' });
-    useDiscardGuard(form.formState.isDirty);
-    const saving = useSave(form, async (input) => {
-        const { id } = await gateway.post<Connection>('/connections', input);
-        await refreshAccess();
-        onAdded(id);
-    });
+    const release = useDiscardGuard(isDirty);
+    const saving = useSave(form, (input) => save(input, release));
 
     const { settings, optional } = TYPES[type.value];
     return (
-        <Screen footer={<SaveBar {...saving} />}>
-            <Group title={words.type} role="radiogroup">
-                {(Object.keys(TYPES) as ConnectionType[]).map((option) => (
-                    <ChoiceRow
-                        key={option}
-                        icon={TYPE_ICONS[option]}
-                        title={words.types[option]}
-                        selected={option === type.value}
-                        onPress={() => {
-                            form.clearErrors();
-                            type.onChange(option);
-                        }}
-                    />
-                ))}
-            </Group>
-            <Group title={words.settings} footer={words.settingsNote} padded>
+        <Screen footer={<SaveBar {...saving} disabled={saved && !isDirty} />}>
+            {!saved && (
+                <Group title={words.type} role="radiogroup">
+                    {(Object.keys(TYPES) as ConnectionType[]).map((option) => (
+                        <ChoiceRow
+                            key={option}
+                            icon={TYPE_ICONS[option]}
+                            title={words.types[option]}
+                            selected={option === type.value}
+                            onPress={() => {
+                                form.clearErrors();
+                                type.onChange(option);
+                            }}
+                        />
+                    ))}
+                </Group>
+            )}
+            <Group title={saved ? words.types[saved.type] : words.settings} footer={words.settingsNote} padded>
                 <FormField control={control} name="name" label={words.name} />
                 {settings.map((key) => (
                     <FormField
@@ -66,12 +70,16 @@ export function ConnectionForm({ onAdded }: { onAdded: (id: string) => void }): 
                         name={`settings.${key}`}
                         {...words.fields[key]}
                         {...(optional?.includes(key) && { label: words.optional(words.fields[key].label) })}
+                        {...(saved && key === SETTING_ROLES[saved.type].secret && { hint: words.secretKept })}
                         {...VERBATIM}
                         {...INPUTS[key]}
                     />
                 ))}
             </Group>
-            <Group title={words.mapping} footer={words.mappingNote}>
+            <Group
+                title={words.mapping}
+                footer={saved ? `${words.mappingNote} ${words.narrowingNote}` : words.mappingNote}
+            >
                 {rules.fields.map(({ id }, index) => (
                     <View key={id} style={styles.rule}>
                         <FormField

@@ -1,4 +1,4 @@
-import type { Finding, Message } from '@gateway/contract';
+import { CATEGORIES, type Finding, type Message } from '@gateway/contract';
 import { strings } from '@/strings';
 
 const TOKEN = /\[(?:[A-Z_]+_\d+|REDACTED)\]/g;
@@ -23,8 +23,10 @@ export function summariseFindings(findings: Finding[]): string {
 }
 
 /** The gateway's own words come first: what it blocked may have been in an attachment. */
-export function blockNotice({ findings, error }: Message): string {
+export function blockNotice({ findings, error }: Message): { message: string; detail?: string } {
     const blocking = findings.find(({ action }) => action === 'block');
-    const { blocked, blockedUnknown } = strings.chat.prompt;
-    return error?.message ?? (blocking ? blocked(blocking.category) : blockedUnknown);
+    const { blocked, blockedUnknown, blockedWhy } = strings.chat.prompt;
+    const message = error?.message ?? (blocking ? blocked(blocking.category) : blockedUnknown);
+    const category = CATEGORIES.find((it) => blocked(it) === message);
+    return { message, detail: category && blockedWhy(strings.chat.categories[category]) };
 }

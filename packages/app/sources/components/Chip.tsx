@@ -13,9 +13,19 @@ interface ChipProps extends TouchableProps {
     variant?: 'plain' | 'filter';
     /** Giving this makes the chip a switch (`plain`) or a radio (`filter`), unless `role` says otherwise. */
     selected?: boolean;
+    /** Shares a row's width with its siblings, so that five fit a small phone. */
+    stretched?: boolean;
 }
 
-export function Chip({ label, icon, variant = 'plain', selected, style, ...props }: ChipProps): ReactElement {
+export function Chip({
+    label,
+    icon,
+    variant = 'plain',
+    selected,
+    stretched,
+    style,
+    ...props
+}: ChipProps): ReactElement {
     const isFilter = variant === 'filter';
     const ink = selected ? (isFilter ? 'onPrimary' : 'link') : isFilter ? 'text' : 'muted';
     return (
@@ -25,9 +35,16 @@ export function Chip({ label, icon, variant = 'plain', selected, style, ...props
             aria-checked={props.role === 'button' ? undefined : selected}
             {...props}
             feedback="fade"
-            style={[styles.target, props.disabled && styles.disabled, style]}
+            style={[styles.target, stretched && styles.stretchedTarget, props.disabled && styles.disabled, style]}
         >
-            <View style={[styles.chip, isFilter && styles.filter, selected && (isFilter ? styles.chosen : styles.on)]}>
+            <View
+                style={[
+                    styles.chip,
+                    isFilter && styles.filter,
+                    stretched && styles.stretched,
+                    selected && (isFilter ? styles.chosen : styles.on),
+                ]}
+            >
                 {icon && <Icon name={icon} size={15} color={ink} />}
                 <Text variant="label" color={ink} numberOfLines={1} style={styles.label}>
                     {label}
@@ -55,6 +72,8 @@ const styles = StyleSheet.create((theme) => ({
         gap: 6,
     },
     filter: { paddingHorizontal: 14, backgroundColor: theme.colors.selected },
+    stretchedTarget: { flexGrow: 1 },
+    stretched: { paddingHorizontal: 5 },
     chosen: { backgroundColor: theme.colors.primary },
     on: { backgroundColor: theme.colors.infoBox },
     disabled: { opacity: 0.4 },

@@ -34,4 +34,4 @@ export function ChipChoice<Option>({
     );
 }
 
-const styles = StyleSheet.create({ choice: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 } });
+const styles = StyleSheet.create({ choice: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 } });

@@ -4,14 +4,14 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from './Icon';
 import { Row, type RowProps } from './Row';
 
-interface ChoiceRowProps extends RowProps {
+interface ChoiceRowProps extends Omit<RowProps, 'accessory'> {
     selected: boolean;
     /** A checkbox, where several rows can be chosen; otherwise a radio. */
     multiple?: boolean;
     onPress: () => void;
 }
 
-export function ChoiceRow({ selected, multiple, accessory, ...props }: ChoiceRowProps): ReactElement {
+export function ChoiceRow({ selected, multiple, ...props }: ChoiceRowProps): ReactElement {
     return (
         <Row
             {...props}
@@ -19,13 +19,10 @@ export function ChoiceRow({ selected, multiple, accessory, ...props }: ChoiceRow
             aria-checked={selected}
             chevron={false}
             accessory={
-                <>
-                    {accessory}
-                    <View style={styles.mark}>
-                        {selected && <Icon name={multiple ? 'checkbox' : 'checkmark'} size={22} color="link" />}
-                        {!selected && multiple && <Icon name="square-outline" size={22} color="outline" />}
-                    </View>
-                </>
+                <View style={styles.mark}>
+                    {selected && <Icon name={multiple ? 'checkbox' : 'checkmark'} size={22} color="link" />}
+                    {!selected && multiple && <Icon name="square-outline" size={22} color="outline" />}
+                </View>
             }
         />
     );

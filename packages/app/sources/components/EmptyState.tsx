@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -15,7 +15,7 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, action, compact }: EmptyStateProps): ReactElement {
-    return (
+    const state = (
         <View style={styles.state}>
             <Icon name={icon} size={compact ? 40 : 64} color="outline" />
             <Text role="heading" aria-level={2} variant={compact ? 'title' : 'heading'} centered style={styles.text}>
@@ -29,7 +29,17 @@ export function EmptyState({ icon, title, message, action, compact }: EmptyState
             {action && <Button label={action.label} onPress={action.onPress} style={styles.action} />}
         </View>
     );
+    // With large text it can be taller than a small phone.
+    return compact ? (
+        state
+    ) : (
+        <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled" contentContainerStyle={fill}>
+            {state}
+        </ScrollView>
+    );
 }
+
+const fill = { flexGrow: 1 };
 
 const styles = StyleSheet.create({
     state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: 24, gap: 8 },

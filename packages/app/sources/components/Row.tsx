@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { type ColorName, layout } from '@/theme/theme';
 import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
+import { Tag, type TagProps } from './Tag';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -11,13 +12,15 @@ export interface RowProps extends Omit<TouchableProps, 'children' | 'style'> {
     title: string;
     subtitle?: string;
     value?: string;
+    /** A status in the value's place. */
+    tag?: TagProps | false;
     icon?: IconName;
     iconColor?: ColorName;
     destructive?: boolean;
     busy?: boolean;
     /** Shown by default on a row that can be pressed. */
     chevron?: boolean;
-    /** A tag or other mark at the end of the row. */
+    /** A mark at the end of the row. */
     accessory?: ReactNode;
     /** A control of its own, beside the part that can be pressed. */
     action?: ReactNode;
@@ -27,6 +30,7 @@ export function Row({
     title,
     subtitle,
     value,
+    tag,
     icon,
     iconColor = 'link',
     destructive,
@@ -49,6 +53,7 @@ export function Row({
                             {value}
                         </Text>
                     ) : null}
+                    {tag && <Tag {...tag} />}
                 </View>
                 {subtitle ? (
                     <Text variant="subtitle" color="secondary">
@@ -93,7 +98,14 @@ const styles = StyleSheet.create({
     },
     texts: { flex: 1 },
     // A value that has no room beside its title moves under it.
-    firstLine: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 12 },
+    firstLine: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        columnGap: 12,
+        rowGap: 2,
+    },
     wrapping: { maxWidth: '100%' },
     action: { paddingRight: 6, flexDirection: 'row', alignItems: 'center' },
     disabled: { opacity: 0.45 },

@@ -5,7 +5,12 @@ import { fonts, radius } from '@/theme/theme';
 import { Text } from './Text';
 import { TONES, type Tone } from './tones';
 
-export function Tag({ label, tone = 'neutral' }: { label: string; tone?: Tone }): ReactElement {
+export interface TagProps {
+    label: string;
+    tone?: Tone;
+}
+
+export function Tag({ label, tone = 'neutral' }: TagProps): ReactElement {
     return (
         <View style={styles.tag(tone)}>
             <Text variant="caption" color={TONES[tone].ink} style={styles.label}>

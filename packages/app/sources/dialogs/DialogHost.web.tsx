@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Button, Text } from '@/components';
 import { WebModal } from '@/components/sheet/WebModal';
@@ -14,10 +14,12 @@ export function DialogHost(): ReactElement | null {
         <WebModal label={title} onClose={() => answer(false)}>
             <View style={styles.backdrop}>
                 <View style={styles.card}>
-                    <Text role="heading" aria-level={2} variant="title">
-                        {title}
-                    </Text>
-                    {message !== undefined && <Text color="secondary">{message}</Text>}
+                    <ScrollView contentContainerStyle={SPACED}>
+                        <Text role="heading" aria-level={2} variant="title">
+                            {title}
+                        </Text>
+                        {message !== undefined && <Text color="secondary">{message}</Text>}
+                    </ScrollView>
                     <View style={styles.buttons}>
                         {cancelLabel !== undefined && (
                             <Button compact variant="secondary" label={cancelLabel} onPress={() => answer(false)} />
@@ -35,6 +37,8 @@ export function DialogHost(): ReactElement | null {
     );
 }
 
+const SPACED = { gap: 8 };
+
 const styles = StyleSheet.create((theme) => ({
     backdrop: {
         flex: 1,
@@ -46,6 +50,7 @@ const styles = StyleSheet.create((theme) => ({
     card: {
         width: '100%',
         maxWidth: 380,
+        maxHeight: '100%',
         gap: 8,
         padding: 20,
         borderRadius: radius.panel,

@@ -10,7 +10,7 @@ export function ToastHost(): ReactElement {
     return (
         <View role="status" style={styles.host}>
             {message !== null && (
-                <View style={styles.pill}>
+                <View testID="toast" style={styles.pill}>
                     <Text variant="subtitle" color="onToast" centered>
                         {message}
                     </Text>

@@ -45,6 +45,8 @@ export const chat = {
         showAll: 'Show all',
         showLess: 'Show less',
         blocked: (category: Category): string => `Blocked by policy: ${category}`,
+        blockedWhy: (kind: string): string =>
+            `Your organisation doesn't let ${kind.toLowerCase()} reach a model. Nothing was sent.`,
         blockedUnknown: 'Blocked by policy',
         pending: 'Not sent yet: this needs your decision.',
         review: 'Review',

@@ -29,7 +29,7 @@ const light = {
     maskedBox: '#D6E6FB',
     masked: '#004A9E',
     highlight: '#FFF1C2',
-    toast: 'rgba(0, 0, 0, 0.8)',
+    toast: 'rgba(32, 32, 32, 0.96)',
     onToast: '#FFFFFF',
     syntaxPlain: '#374151',
     syntaxKeyword: '#1D4ED8',

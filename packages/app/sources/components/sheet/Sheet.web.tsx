@@ -51,5 +51,5 @@ const styles = StyleSheet.create((theme) => ({
     centredPanel: { width: PANEL_WIDTH, borderBottomLeftRadius: radius.panel, borderBottomRightRadius: radius.panel },
     scroller: { flexGrow: 0 },
     content: { gap: 16, paddingHorizontal: layout.gutter, paddingBottom: layout.gutter },
-    footer: { gap: 8, paddingHorizontal: layout.gutter, paddingBottom: layout.gutter },
+    footer: { gap: 8, padding: layout.gutter, paddingTop: 12, borderTopWidth: 1, borderTopColor: theme.colors.divider },
 }));

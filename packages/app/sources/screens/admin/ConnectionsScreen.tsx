@@ -1,6 +1,6 @@
 import type { Connection } from '@gateway/contract';
 import type { ReactElement } from 'react';
-import { Button, EmptyState, Group, Loaded, Row, Screen, Tag } from '@/components';
+import { Button, EmptyState, Group, Loaded, Row, Screen } from '@/components';
 import type { ScreenProps } from '@/navigation/routes';
 import { strings } from '@/strings';
 import { formatMoment } from './activity/formatMoment';
@@ -41,7 +41,7 @@ export function ConnectionsScreen({ navigation }: ScreenProps<'Connections'>): R
                                     icon={TYPE_ICONS[connection.type]}
                                     title={connection.name}
                                     subtitle={summaryOf(connection, ungranted?.includes(connection.id) ?? false)}
-                                    accessory={<Tag {...statusTag(connection)} />}
+                                    tag={statusTag(connection)}
                                     onPress={() =>
                                         navigation.navigate('ConnectionEditor', { connectionId: connection.id })
                                     }

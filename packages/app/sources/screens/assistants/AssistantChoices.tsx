@@ -2,7 +2,7 @@ import { VISIBILITIES } from '@gateway/contract';
 import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { modelName, useConnections, useModels } from '@/chat/queries';
-import { ChipChoice, ChoiceRow, Group, Loaded, Row, Sheet, Tag } from '@/components';
+import { ChipChoice, ChoiceRow, Group, Loaded, Row, Sheet } from '@/components';
 import { GroupChoice } from '@/forms/GroupChoice';
 import { toggled } from '@/forms/toggled';
 import { strings } from '@/strings';
@@ -48,7 +48,7 @@ export function ModelChoice({ control }: Props): ReactElement {
                                     key={id}
                                     title={displayName}
                                     subtitle={provider}
-                                    accessory={isCustom && <Tag label={words.custom} />}
+                                    tag={isCustom && { label: words.custom, tone: 'info' }}
                                     selected={id === modelId}
                                     onPress={() => choose(id)}
                                 />

@@ -1,7 +1,7 @@
 import type { Assistant, Model } from '@gateway/contract';
 import type { ReactElement } from 'react';
 import { modelName, useModels } from '@/chat/queries';
-import { Button, EmptyState, Group, IconButton, Loaded, Row, Screen, Tag } from '@/components';
+import { Button, EmptyState, Group, IconButton, Loaded, Row, Screen } from '@/components';
 import { openChat } from '@/navigation/openSection';
 import type { ScreenProps } from '@/navigation/routes';
 import { strings } from '@/strings';
@@ -35,7 +35,7 @@ export function AssistantsScreen({ navigation }: ScreenProps<'Assistants'>): Rea
                 title={name}
                 aria-label={words.chatWith(name)}
                 subtitle={summaryOf(assistant, models)}
-                accessory={isOwner && visibility === 'shared' && <Tag label={words.visibilities.shared} />}
+                tag={isOwner && visibility === 'shared' && { label: words.visibilities.shared }}
                 chevron={!isOwner}
                 onPress={() => openChat({ assistantId })}
                 action={

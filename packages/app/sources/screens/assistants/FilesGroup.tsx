@@ -1,6 +1,6 @@
 import { LIMITS } from '@gateway/contract';
 import type { ReactElement } from 'react';
-import { Group, IconButton, Row, Tag } from '@/components';
+import { Group, IconButton, Row } from '@/components';
 import { useAction } from '@/hooks/useAction';
 import { strings } from '@/strings';
 import type { AssistantFiles } from './useAssistantFiles';
@@ -21,14 +21,10 @@ export function FilesGroup({ files, add, remove }: AssistantFiles): ReactElement
                     iconColor="secondary"
                     title={name}
                     subtitle={error ?? warning}
-                    accessory={
-                        <Tag
-                            tone={STATUS_TONES[status]}
-                            label={
-                                status === 'uploading' ? attachments.uploading(fraction) : words.fileStatuses[status]
-                            }
-                        />
-                    }
+                    tag={{
+                        tone: STATUS_TONES[status],
+                        label: status === 'uploading' ? attachments.uploading(fraction) : words.fileStatuses[status],
+                    }}
                     action={
                         <IconButton
                             icon="close"

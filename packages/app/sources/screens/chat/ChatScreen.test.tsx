@@ -1,6 +1,6 @@
 import { type Finding, MODEL_FORBIDDEN } from '@gateway/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, configure, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { queryClient } from '@/gateway/queryClient';
 import { getDraft, NEW_CHAT_DRAFT } from '@/state/draftStore';
@@ -11,7 +11,6 @@ import { Refusal, standIn } from '@/testing/standInGateway';
 import { ChatScreen } from './ChatScreen';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
-jest.mock('@/dialogs/toast', () => ({ ...jest.requireActual('@/dialogs/toast'), toast: jest.fn() }));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('react-native-enriched-html', () => ({ EnrichedTextInput: require('@/testing/nativeEditor').NativeEditor }));
 
@@ -32,10 +31,6 @@ const ASTHMA: Finding = {
     placeholder: '[CONDITION_1]',
 };
 const { stage, findings, token, restored, done } = events;
-
-// The first test also pays for compiling what React Native loads lazily.
-jest.setTimeout(120_000);
-configure({ asyncUtilTimeout: 15_000 });
 
 let chat: ScriptedChat;
 beforeEach(() => {
@@ -115,6 +110,7 @@ it('names a block and returns the text', async () => {
     await send('Card 4111 1111 1111 1111');
     await chat.play(stage('scanning'), { event: 'blocked', data: { category: 'PCI' } });
     expect(screen.getByText('Blocked by policy: PCI')).toBeOnTheScreen();
+    expect(screen.getByText(/doesn't let payment card data reach a model/)).toBeOnTheScreen();
     expect(composerText()).toBe('Card 4111 1111 1111 1111');
 });
 

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { updateChat, useChatState } from '@/chat/chatStore';
@@ -6,6 +6,7 @@ import { useAssistants, useConversation } from '@/chat/queries';
 import { sendMessage } from '@/chat/sendMessage';
 import { useChatSettings } from '@/chat/useChatSettings';
 import { EmptyState, IconButton } from '@/components';
+import { invalidateConversations } from '@/gateway/conversations';
 import { hasStatus } from '@/gateway/errors';
 import { Header } from '@/navigation/Header';
 import { openChat } from '@/navigation/openSection';
@@ -30,6 +31,13 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): ReactEle
     const assistant = useAssistants().data?.find(({ id }) => id === settings.assistantId);
     const [picker, setPicker] = useState<'model' | 'assistant' | null>(null);
     const needsModel = useChatState(chatId, (chat) => chat.needsModel ?? false);
+
+    // The gateway names a chat after its first prompt, which is long before a long reply ends.
+    const isReplying = useChatState(chatId, ({ turn }) => turn?.phase === 'running' && turn.stage === 'generating');
+    const isUntitled = !conversation.data?.title;
+    useEffect(() => {
+        if (isReplying && isUntitled) void invalidateConversations();
+    }, [isReplying, isUntitled]);
 
     const title =
         conversation.data?.title ||

@@ -1,13 +1,13 @@
 import { Fragment, type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Line, Rect, Text as SvgText } from 'react-native-svg';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { type ColorName, fonts } from '@/theme/theme';
 import { axisTicks } from './axisTicks';
 import { formatDay, formatShort } from './format';
 
-const HEIGHT = 132;
-const MARGIN = { left: 40, top: 8, bottom: 22 };
+/** Beyond this the dates would collide. Daily figures has every value at the full size. */
+const MAX_SCALE = 1.5;
 
 export interface DayChartProps {
     days: { date: string; value: number }[];
@@ -22,6 +22,10 @@ export interface DayChartProps {
 /** A bar for each day. A touch or the pointer chooses one. */
 export function DayChart({ days, color, finest, label, chosen, onChoose }: DayChartProps): ReactElement {
     const { colors } = useUnistyles().theme;
+    // Text in a drawing doesn't follow the phone's text size by itself.
+    const scale = Math.min(MAX_SCALE, useWindowDimensions().fontScale);
+    const height = 132 * scale;
+    const margin = { left: 40 * scale, top: 8 * scale, bottom: 22 * scale };
     const [width, setWidth] = useState(0);
     const ticks = axisTicks(
         days.map(({ value }) => value),
@@ -29,12 +33,12 @@ export function DayChart({ days, color, finest, label, chosen, onChoose }: DayCh
     );
     const [low, high] = [Math.min(...ticks), Math.max(...ticks)];
     const y = (value: number): number =>
-        MARGIN.top + ((high - value) / (high - low)) * (HEIGHT - MARGIN.top - MARGIN.bottom);
-    const slot = Math.max(0, width - MARGIN.left) / days.length;
-    const x = (index: number): number => MARGIN.left + index * slot;
+        margin.top + ((high - value) / (high - low)) * (height - margin.top - margin.bottom);
+    const slot = Math.max(0, width - margin.left) / days.length;
+    const x = (index: number): number => margin.left + index * slot;
     const chooseAt = (offset: number): void =>
-        onChoose(Math.max(0, Math.min(days.length - 1, Math.floor((offset - MARGIN.left) / slot))));
-    const lettering = { fill: colors.muted, fontFamily: fonts.regular, fontSize: 12 };
+        onChoose(Math.max(0, Math.min(days.length - 1, Math.floor((offset - margin.left) / slot))));
+    const lettering = { fill: colors.muted, fontFamily: fonts.regular, fontSize: 12 * scale };
     const middle = Math.floor(days.length / 2);
     const dateMarks = [
         { day: days[0], at: x(0), anchor: 'start' },
@@ -47,7 +51,7 @@ export function DayChart({ days, color, finest, label, chosen, onChoose }: DayCh
             accessible
             role="img"
             aria-label={label}
-            style={styles.chart}
+            style={{ height }}
             onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
             onStartShouldSetResponder={() => true}
             onResponderGrant={({ nativeEvent }) => chooseAt(nativeEvent.locationX)}
@@ -57,17 +61,17 @@ export function DayChart({ days, color, finest, label, chosen, onChoose }: DayCh
         >
             <View style={styles.drawing}>
                 {width > 0 && (
-                    <Svg width={width} height={HEIGHT}>
+                    <Svg width={width} height={height}>
                         {ticks.map((tick) => (
                             <Fragment key={tick}>
                                 <Line
-                                    x1={MARGIN.left}
+                                    x1={margin.left}
                                     x2={width}
                                     y1={y(tick)}
                                     y2={y(tick)}
                                     stroke={tick === 0 ? colors.outline : colors.divider}
                                 />
-                                <SvgText x={MARGIN.left - 8} y={y(tick) + 4} textAnchor="end" {...lettering}>
+                                <SvgText x={margin.left - 8} y={y(tick) + 4 * scale} textAnchor="end" {...lettering}>
                                     {formatShort(tick)}
                                 </SvgText>
                             </Fragment>
@@ -85,7 +89,7 @@ export function DayChart({ days, color, finest, label, chosen, onChoose }: DayCh
                             />
                         ))}
                         {dateMarks.map(({ day, at, anchor }) => (
-                            <SvgText key={anchor} x={at} y={HEIGHT - 4} textAnchor={anchor} {...lettering}>
+                            <SvgText key={anchor} x={at} y={height - 4 * scale} textAnchor={anchor} {...lettering}>
                                 {day && formatDay(day.date)}
                             </SvgText>
                         ))}
@@ -97,6 +101,5 @@ export function DayChart({ days, color, finest, label, chosen, onChoose }: DayCh
 }
 
 const styles = StyleSheet.create({
-    chart: { height: HEIGHT },
     drawing: { position: 'absolute', pointerEvents: 'none' },
 });

@@ -44,7 +44,6 @@ test('signing out wipes the device even when the gateway is out of reach', async
 
     fireEvent.press(screen.getByRole('button', { name: 'Sign out' }));
 
-    await waitFor(() => expect([...entries.keys()]).toEqual([]));
-    expect(await AsyncStorage.getAllKeys()).toEqual([]);
+    await waitFor(async () => expect([...entries.keys(), ...(await AsyncStorage.getAllKeys())]).toEqual([]));
     expect(useSessionStore.getState()).toMatchObject({ session: null, hasExpired: false });
 });

@@ -1,6 +1,6 @@
 import type { Group } from '@gateway/contract';
 import { type ReactElement, useState } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { type LayoutChangeEvent, ScrollView, useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Icon, Text, Touchable } from '@/components';
 import { strings } from '@/strings';
@@ -21,26 +21,38 @@ interface MatrixProps {
 }
 
 const fill = { flexGrow: 1 };
+const ROW_HEIGHT = 56;
 
-/** The names stay in place while the groups scroll sideways, so both halves share one row height. */
+/** The names stay in place while the groups scroll sideways, so each cell takes the measured height of its name. */
 export function Matrix({ rows, groups, onOpen, onTick }: MatrixProps): ReactElement {
     const { cell, open, nobody, moreGroups } = strings.admin.access;
-    const scale = Math.max(1, useWindowDimensions().fontScale);
+    const { fontScale } = useWindowDimensions();
+    const [heights, setHeights] = useState<Record<string, number>>({});
+    const measure =
+        (key: string) =>
+        ({
+            nativeEvent: {
+                layout: { height },
+            },
+        }: LayoutChangeEvent): void =>
+            setHeights((others) => ({ ...others, [key]: height }));
+    const head = { height: Math.max(0, ...groups.map(({ id }) => heights[`group ${id}`] ?? 0)) + 20 };
     const [shownWidth, setShownWidth] = useState(Infinity);
     const [fullWidth, setFullWidth] = useState(0);
     return (
         <>
             <View style={styles.matrix}>
                 <View style={styles.names}>
-                    <View style={styles.head(scale)} />
+                    <View style={head} />
                     {rows.map(({ id, name, note, groupIds }) => (
                         <Touchable
                             key={id}
                             aria-label={open(name)}
                             onPress={() => onOpen(id)}
-                            style={[styles.line(scale), styles.name]}
+                            onLayout={measure(`row ${id}`)}
+                            style={[styles.line, styles.name]}
                         >
-                            <Text variant="subtitle" color="link" numberOfLines={2}>
+                            <Text variant="subtitle" color="link">
                                 {name}
                             </Text>
                             {(note || groupIds.length === 0) && (
@@ -64,13 +76,13 @@ export function Matrix({ rows, groups, onOpen, onTick }: MatrixProps): ReactElem
                 >
                     {groups.map((group) => (
                         <View key={group.id} style={styles.column}>
-                            <View style={styles.head(scale)}>
+                            <View style={[styles.head, head]}>
                                 <Text
                                     variant="caption"
                                     color="secondary"
                                     centered
-                                    numberOfLines={2}
-                                    style={styles.group}
+                                    onLayout={measure(`group ${group.id}`)}
+                                    style={styles.group(fontScale)}
                                 >
                                     {group.name}
                                 </Text>
@@ -84,7 +96,7 @@ export function Matrix({ rows, groups, onOpen, onTick }: MatrixProps): ReactElem
                                         aria-label={cell(name, group.name)}
                                         aria-checked={isGranted}
                                         onPress={() => onTick(id, group.id, !isGranted)}
-                                        style={[styles.line(scale), styles.cell]}
+                                        style={[styles.line, styles.cell, { height: heights[`row ${id}`] }]}
                                     >
                                         <Icon
                                             name={isGranted ? 'checkbox' : 'square-outline'}
@@ -111,20 +123,10 @@ const styles = StyleSheet.create((theme) => ({
     matrix: { flexDirection: 'row' },
     names: { width: '42%' },
     column: { flexGrow: 1, minWidth: 60 },
-    group: { maxWidth: 120 },
+    group: (scale: number) => ({ maxWidth: 120 * scale, flexShrink: 0 }),
     hint: { paddingHorizontal: layout.gutter, paddingBottom: 10 },
-    head: (scale: number) => ({
-        height: 44 * scale,
-        paddingHorizontal: 6,
-        alignItems: 'center',
-        justifyContent: 'center',
-    }),
-    line: (scale: number) => ({
-        height: 68 * scale,
-        justifyContent: 'center',
-        borderTopWidth: 1,
-        borderTopColor: theme.colors.divider,
-    }),
-    name: { paddingLeft: layout.gutter, paddingRight: 4 },
+    head: { paddingHorizontal: 6, alignItems: 'center', justifyContent: 'center' },
+    line: { minHeight: ROW_HEIGHT, justifyContent: 'center', borderTopWidth: 1, borderTopColor: theme.colors.divider },
+    name: { paddingLeft: layout.gutter, paddingRight: 4, paddingVertical: 8 },
     cell: { alignItems: 'center' },
 }));

@@ -30,11 +30,13 @@ function outcomeOf({ type, action }: AuditEvent): { label: string; tone: Tone } 
 
 interface EventRowProps {
     event: AuditEvent;
+    /** Unknown for a model that has been removed. */
+    modelName?: string;
     isFirst: boolean;
     isLast: boolean;
 }
 
-export const EventRow = memo(function EventRow({ event, isFirst, isLast }: EventRowProps): ReactElement {
+export const EventRow = memo(function EventRow({ event, modelName, isFirst, isLast }: EventRowProps): ReactElement {
     const { activity } = strings;
     const { type, userEmail, modelId, findingCounts, channel, detail, at } = event;
     const [icon, color] = MARKS[type] ?? ['settings-outline', 'accent'];
@@ -42,7 +44,7 @@ export const EventRow = memo(function EventRow({ event, isFirst, isLast }: Event
     const found = CATEGORIES.filter((category) => findingCounts[category]);
     const total = found.reduce((sum, category) => sum + (findingCounts[category] ?? 0), 0);
     const facts = [
-        modelId,
+        modelName ?? modelId,
         channel === 'api' && activity.viaApi,
         (total > 0 || type === 'prompt') && activity.findings(total),
     ];

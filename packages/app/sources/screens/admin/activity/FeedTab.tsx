@@ -6,6 +6,7 @@ import { Banner, Button, Chip, EmptyState, IconButton, Loaded, Text } from '@/co
 import { useAction } from '@/hooks/useAction';
 import { strings } from '@/strings';
 import { layout } from '@/theme/theme';
+import { useAccess } from '../adminQueries';
 import { ALERT_POLL_MS, useLatestAlert } from './alertQueries';
 import { EventRow } from './EventRow';
 import { exportFeed } from './exportFeed';
@@ -27,6 +28,7 @@ export function FeedTab({ tabs, choice, onChoose, onShowAlerts }: FeedTabProps):
     const { query, older } = useFeed(filter, isLive);
     const alert = useLatestAlert(ALERT_POLL_MS);
     const download = useAction(() => exportFeed(filter));
+    const models = useAccess().data?.models;
     const events = query.data?.items ?? [];
 
     const header = (
@@ -90,6 +92,7 @@ export function FeedTab({ tabs, choice, onChoose, onShowAlerts }: FeedTabProps):
         <View style={styles.screen}>
             <FlatList
                 data={events}
+                extraData={models}
                 keyExtractor={({ id }) => id}
                 initialNumToRender={20}
                 keyboardShouldPersistTaps="handled"
@@ -98,7 +101,12 @@ export function FeedTab({ tabs, choice, onChoose, onShowAlerts }: FeedTabProps):
                 ListFooterComponent={footer}
                 renderItem={({ item, index }) => (
                     <View style={styles.column}>
-                        <EventRow event={item} isFirst={index === 0} isLast={index === events.length - 1} />
+                        <EventRow
+                            event={item}
+                            modelName={models?.find(({ id }) => id === item.modelId)?.displayName}
+                            isFirst={index === 0}
+                            isLast={index === events.length - 1}
+                        />
                     </View>
                 )}
             />

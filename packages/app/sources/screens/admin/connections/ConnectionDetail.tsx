@@ -1,7 +1,7 @@
 import type { Connection } from '@gateway/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Banner, Group, Row, Screen, SwitchRow, Tag } from '@/components';
+import { Banner, Group, Row, Screen, SwitchRow } from '@/components';
 import { gateway } from '@/gateway/client';
 import { groupNames, useGroups } from '@/gateway/groups';
 import { useAction } from '@/hooks/useAction';
@@ -35,7 +35,7 @@ export function ConnectionDetail({ connection }: { connection: Connection }): Re
                 <Banner tone="warning" message={words.ungranted} action={{ label: words.grant, onPress: openAccess }} />
             )}
             <Group>
-                <Row title={words.status} accessory={<Tag {...statusTag(connection)} />} />
+                <Row title={words.status} tag={statusTag(connection)} />
                 <Row title={words.type} value={words.types[type]} />
                 <Row title={words.documents} value={docCount.toLocaleString('en')} />
                 <Row title={words.lastSync} value={lastSyncAt ? formatMoment(lastSyncAt) : words.never} />
@@ -60,6 +60,12 @@ export function ConnectionDetail({ connection }: { connection: Connection }): Re
                     disabled={status === 'disabled'}
                     busy={sync.isBusy || isSyncing(connection)}
                     onPress={() => sync.run()}
+                />
+                <Row
+                    icon="create-outline"
+                    title={words.edit}
+                    subtitle={words.editHint}
+                    onPress={() => navigation.navigate('ConnectionSettings', { connectionId: id })}
                 />
             </Group>
             {unreadable.length > 0 && (

@@ -36,7 +36,7 @@ export function ActionPicker({ category, action, savedAction, onChange }: Action
                         label={actions[option]}
                         selected={option === action}
                         onPress={() => onChange(option)}
-                        style={styles.action}
+                        stretched
                     />
                 ))}
             </View>
@@ -50,6 +50,5 @@ export function ActionPicker({ category, action, savedAction, onChange }: Action
 const styles = StyleSheet.create({
     picker: { padding: layout.gutter, gap: 4 },
     heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
-    actions: { maxWidth: 440, flexDirection: 'row', flexWrap: 'wrap', columnGap: 2, marginVertical: 2 },
-    action: { flexGrow: 1 },
+    actions: { maxWidth: 440, flexDirection: 'row', flexWrap: 'wrap', columnGap: 3, marginVertical: 2 },
 });

@@ -2,7 +2,7 @@ import type { PolicyPreviewed } from '@gateway/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { splitBySpans } from '@/chat/splitBySpans';
-import { Banner, Group, Row, Tag, Text, type Tone } from '@/components';
+import { Banner, Group, Row, Text, type Tone } from '@/components';
 import { TONES } from '@/components/tones';
 import { strings } from '@/strings';
 import { fonts } from '@/theme/theme';
@@ -54,7 +54,7 @@ export function TrialResult({ text, findings }: { text: string } & PolicyPreview
                                         : text.slice(start, end)
                                 }
                                 subtitle={`${category} · ${strings.chat.types[type]}\n${reason}`}
-                                accessory={<Tag label={actions[action]} tone={ACTION_TONES[action]} />}
+                                tag={{ label: actions[action], tone: ACTION_TONES[action] }}
                             />
                         ))}
                     </Group>

@@ -82,7 +82,7 @@ function Card({ attachment, onRemove }: { attachment: Attachment; onRemove: () =
 }
 
 const styles = StyleSheet.create((theme) => ({
-    list: { paddingHorizontal: 8, paddingTop: 8, gap: 6 },
+    list: { flexShrink: 1, overflow: 'hidden', paddingHorizontal: 8, paddingTop: 8, gap: 6 },
     scroller: { maxHeight: 136 },
     cards: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
     card: {

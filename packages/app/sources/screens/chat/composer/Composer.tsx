@@ -126,7 +126,9 @@ export function Composer({
 }
 
 const styles = StyleSheet.create((theme) => ({
+    // Above a keyboard there is little room, so the text and the files give way before Send does.
     composer: {
+        flexShrink: 1,
         width: '100%',
         maxWidth: layout.contentWidth,
         alignSelf: 'center',
@@ -140,7 +142,7 @@ const styles = StyleSheet.create((theme) => ({
         justifyContent: 'space-between',
         paddingLeft: 12,
     },
-    panel: { borderRadius: radius.panel, backgroundColor: theme.colors.input },
+    panel: { flexShrink: 1, borderRadius: radius.panel, backgroundColor: theme.colors.input },
     controls: { flexDirection: 'row', alignItems: 'center', paddingLeft: 6, paddingRight: 2, paddingBottom: 2 },
     chips: { flex: 1, flexDirection: 'row' },
     modelChip: { flexShrink: 1 },

@@ -7,6 +7,7 @@ export interface ComposerInputProps {
 }
 
 export const INPUT_BOX = {
+    flexShrink: 1,
     minHeight: 44,
     maxHeight: 144,
     paddingHorizontal: 14,

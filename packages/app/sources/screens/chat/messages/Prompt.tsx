@@ -66,7 +66,7 @@ export function Prompt({ message, retryable, actions }: MessageProps): ReactElem
             )}
             {status === 'blocked' && (
                 <View style={styles.notice}>
-                    <Banner tone="error" icon="ban-outline" message={blockNotice(message)} />
+                    <Banner tone="error" icon="ban-outline" {...blockNotice(message)} />
                 </View>
             )}
             {status === 'pending' && (

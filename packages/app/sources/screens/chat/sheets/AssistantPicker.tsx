@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
 import { useAssistants } from '@/chat/queries';
-import { ChoiceRow, Group, Loaded, Row, Sheet, Tag } from '@/components';
+import { ChoiceRow, Group, Loaded, Row, Sheet } from '@/components';
 import { openSection } from '@/navigation/openSection';
 import { strings } from '@/strings';
 
@@ -44,7 +44,7 @@ export function AssistantPicker({ visible, selectedId, onSelect, onClose }: Assi
                             <ChoiceRow
                                 key={id}
                                 title={name}
-                                accessory={visibility === 'shared' && <Tag label={text.shared} />}
+                                tag={visibility === 'shared' && { label: text.shared }}
                                 selected={id === selectedId}
                                 onPress={() => choose(id)}
                             />

@@ -2,7 +2,7 @@ import { type Assistant, MODEL_FORBIDDEN, type Model } from '@gateway/contract';
 import { type ReactElement, useEffect } from 'react';
 import { groupModels } from '@/chat/groupModels';
 import { useModels } from '@/chat/queries';
-import { Banner, ChoiceRow, Group, Loaded, Sheet, Tag } from '@/components';
+import { Banner, ChoiceRow, Group, Loaded, Sheet } from '@/components';
 import { useProfile } from '@/state/sessionStore';
 import { strings } from '@/strings';
 
@@ -45,7 +45,7 @@ export function ModelSelector({
                         key={model.id}
                         title={model.displayName}
                         subtitle={namesProvider ? model.provider : undefined}
-                        accessory={model.isCustom && <Tag label={text.custom} tone="info" />}
+                        tag={model.isCustom && { label: text.custom, tone: 'info' }}
                         selected={model.id === selectedId}
                         onPress={() => choose(model.id)}
                     />

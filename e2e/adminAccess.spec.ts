@@ -1,7 +1,13 @@
 import { citedTitles, writeFiles } from '../packages/server/testing/knowledgeSetup';
 import { expect, test } from './support/test';
 
-test('a model is added, granted, tested and disabled', async ({ app, page, gateway, provider }) => {
+test('a model is added, granted, tested and disabled, and loses its key', async ({
+    app,
+    page,
+    gateway,
+    admin,
+    provider,
+}) => {
     const member = await gateway.signIn('member', ['Finance']);
     const mayUse = async () => (await member.items('/models')).some(({ id }) => id === 'ward/notes');
     const field = (name: string) => page.getByLabel(name, { exact: true });
@@ -35,12 +41,21 @@ test('a model is added, granted, tested and disabled', async ({ app, page, gatew
     await field('Address').fill(`${provider.url}/moved/v1`);
     await save.click();
     await expect(field('API key')).toHaveAccessibleDescription('Enter the key again to use it with a new address');
+
+    await page.getByRole('button', { name: 'Remove the stored key' }).click();
+    await page.getByRole('button', { name: 'Remove', exact: true }).click();
+    await expect(page.getByRole('button', { name: 'Remove the stored key' })).toHaveCount(0);
+    await save.click();
+    await expect
+        .poll(async () => (await admin.json('GET', '/access')).models)
+        .toContainEqual(expect.objectContaining({ baseUrl: `${provider.url}/moved/v1`, hasKey: false }));
 });
 
 test('a disabled user is locked out at once', async ({ app, page, gateway }) => {
     const member = await gateway.signIn('member', ['Sales'], 'leaver@demo.example');
     await app.signIn({ role: 'admin', path: '/admin/users' });
     await page.getByLabel('Search by email').fill('leaver');
+    await expect(page.getByRole('switch')).toHaveCount(1);
     const row = page.getByRole('switch', { name: /leaver@demo.example/ });
     await row.click();
     await page.getByRole('button', { name: 'Disable', exact: true }).click();
@@ -49,7 +64,7 @@ test('a disabled user is locked out at once', async ({ app, page, gateway }) => 
     await app.expectAccessible();
 });
 
-test('a folder is connected, granted, cited and disabled', async ({ app, page, gateway }) => {
+test('a folder is connected, granted, cited, edited and disabled', async ({ app, page, gateway, toasts }) => {
     writeFiles(gateway.folder, {
         'depot/Sales/parking.txt': 'The parking fee at the Bergen depot is 40 kroner a day.',
         'depot/Sales/scan.pdf': '%PDF-1.4',
@@ -73,21 +88,31 @@ test('a folder is connected, granted, cited and disabled', async ({ app, page, g
     await page.getByLabel('Subfolder').fill('Sales');
     await save.click();
 
-    await expect(page.getByText('scan.pdf')).toBeVisible({ timeout: 40_000 });
+    await expect(page.getByText('scan.pdf')).toBeVisible();
     await expect(page.getByText('Ready', { exact: true }).filter({ visible: true })).toBeVisible();
     await app.expectAccessible();
     expect(await cited()).not.toContain('parking.txt');
     await page.getByRole('button', { name: 'Grant access' }).click();
     await page.getByRole('checkbox', { name: 'Depot share for Sales' }).click();
     await save.click();
-    await expect(page.getByText('Access saved')).toBeVisible();
+    await expect.poll(() => toasts).toContain('Access saved. It applies now.');
     expect(await cited()).toContain('parking.txt');
 
     await page.getByRole('button', { name: 'Back' }).click();
+    for (const isOpenToSales of [false, true]) {
+        await page.getByRole('button', { name: /Edit settings/ }).click();
+        await expect(page.getByLabel('Subfolder')).toHaveValue('Sales');
+        for (const name of ['Sales', 'Finance']) await page.getByRole('checkbox', { name }).click();
+        await expect(page.getByRole('checkbox', { name: 'Sales' })).toBeChecked({ checked: isOpenToSales });
+        await save.click();
+        await expect(page.getByRole('button', { name: 'Sync now' })).toBeEnabled();
+        expect((await cited()).includes('parking.txt')).toBe(isOpenToSales);
+    }
+
     await page.getByRole('switch', { name: /Enabled/ }).click();
     await expect(page.getByRole('button', { name: 'Sync now' })).toBeDisabled();
     await page.getByRole('button', { name: 'Back' }).click();
-    await expect(page.getByRole('button', { name: /Depot share/ })).toContainText(/1 unreadable.*Last sync.*Disabled/s);
+    await expect(page.getByRole('button', { name: /Depot share/ })).toContainText(/Disabled.*1 unreadable.*Last sync/s);
     expect(await cited()).not.toContain('parking.txt');
     await app.expectAccessible();
 });

@@ -8,6 +8,7 @@ test("acceptance 10: PII set to redact shows in a member's next prompt, and is l
     app,
     page,
     provider,
+    toasts,
 }) => {
     const member = new AppDriver(await page.context().newPage(), app.url);
     await member.signIn();
@@ -19,7 +20,7 @@ test("acceptance 10: PII set to redact shows in a member's next prompt, and is l
     await expect(page.getByText('Was Mask')).toBeVisible();
     await app.expectAccessible();
     await page.getByRole('button', { name: 'Save' }).click();
-    await expect(page.getByText('Policy saved')).toBeVisible();
+    await expect.poll(() => toasts).toContain('Policy saved. It applies now.');
 
     await chat.send('Email Jane Roe about the audit');
     await expect(chat.prompt).toContainText('Email [REDACTED] about the audit');
@@ -71,7 +72,7 @@ test('a pasted list is split as shown, tried unsaved, and survives a refused sta
     await expect.poll(secrets).toMatchObject({ action: 'block', customTerms: ['Bluebird', 'Acme, Inc.', 'Osprey'] });
 });
 
-test('a list of 50,000 terms can be searched, cut and saved', async ({ app, page, admin, gateway }) => {
+test('a list of 50,000 terms can be searched, cut and saved', async ({ app, page, admin, gateway, toasts }) => {
     await gateway.setPolicy({}, { IP: Array.from({ length: 50_000 }, (_, n) => `Compound ${n}`) });
     await page.reload();
     await page.getByRole('button', { name: 'IP custom terms: 50,000' }).click();
@@ -83,7 +84,7 @@ test('a list of 50,000 terms can be searched, cut and saved', async ({ app, page
     await page.getByRole('button', { name: 'Back' }).click();
     await page.getByRole('button', { name: 'Keep editing' }).click();
     await page.getByRole('button', { name: 'Save' }).click();
-    await expect(page.getByText('Policy saved')).toBeVisible();
+    await expect.poll(() => toasts).toContain('Policy saved. It applies now.');
     const { customTerms } = (await admin.json('GET', '/policies')).policies.find(
         ({ category }: { category: string }) => category === 'IP',
     );

@@ -20,7 +20,7 @@ test('acceptance 7: an assistant with a 2 MB PDF cites it', async ({ app, page, 
         { name: 'travel.pdf', mimeType: 'application/pdf', buffer },
         { name: 'cut.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1.4') },
     ]);
-    await expect(page.getByTestId('file')).toHaveText([/travel\.pdf.*Ready/, /cut\.pdf.*Failed/], { timeout: 30_000 });
+    await expect(page.getByTestId('file')).toHaveText([/travel\.pdf.*Ready/, /cut\.pdf.*Failed/]);
     await page.getByRole('button', { name: 'Save' }).click();
     await expect(page.getByText("Remove the files that couldn't be read")).toBeVisible();
     await app.expectAccessible();
@@ -28,7 +28,7 @@ test('acceptance 7: an assistant with a 2 MB PDF cites it', async ({ app, page, 
     await page.getByRole('button', { name: 'Save' }).click();
 
     const row = page.getByRole('button', { name: 'Chat with Travel desk' });
-    await expect(row).toContainText('1 file ready', { timeout: 30_000 });
+    await expect(row).toContainText('1 file ready');
     await app.expectAccessible();
     await row.click();
     const chat = new ChatDriver(page);
@@ -38,7 +38,7 @@ test('acceptance 7: an assistant with a 2 MB PDF cites it', async ({ app, page, 
     expect(provider.received).toMatch(/Answer from the travel policy.*180 euros/s);
 });
 
-test('an admin shares an assistant with a group, then deletes it', async ({ app, page, gateway }) => {
+test('an admin shares an assistant with a group, then deletes it', async ({ app, page, gateway, toasts }) => {
     const member = await gateway.signIn('member', ['Finance']);
     const seen = async () => (await member.items('/assistants')).some(({ name }) => name === 'Month end');
     await app.signIn({ role: 'admin', path: '/assistants/edit' });
@@ -54,7 +54,7 @@ test('an admin shares an assistant with a group, then deletes it', async ({ app,
     await page.getByRole('button', { name: 'Edit Month end' }).click();
     await page.getByRole('button', { name: 'Delete this assistant' }).click();
     await page.getByRole('button', { name: 'Delete', exact: true }).click();
-    await expect(page.getByText('Assistant deleted')).toBeVisible();
+    await expect.poll(() => toasts).toContain('Assistant deleted');
     await expect(page.getByRole('button', { name: 'Chat with Month end' })).toHaveCount(0);
     expect(await seen()).toBe(false);
 });

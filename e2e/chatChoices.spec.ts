@@ -55,9 +55,7 @@ test('company data cites what the user may read, and nothing else', async ({ app
     const { id } = await admin.json('POST', '/connections', { type: 'local', name: 'Shared drive', settings });
     await admin.json('PUT', '/access', { connections: { [id]: [Sales, Finance] } });
     await expect
-        .poll(async () => (await admin.items('/connections')).find((connection) => connection.id === id), {
-            timeout: 45_000,
-        })
+        .poll(async () => (await admin.items('/connections')).find((connection) => connection.id === id))
         .toMatchObject({ status: 'ready', docCount: 2 });
 
     provider.script = ({ prompt }) => ({
@@ -101,6 +99,9 @@ test('the composer grows with code, keeps it intact, and takes a dropped file', 
         composer.dispatchEvent(new DragEvent('drop', { dataTransfer, bubbles: true, cancelable: true }));
     });
     await expect(page.getByText('Ready', { exact: true })).toBeVisible();
+    // What a small phone has left above its keyboard.
+    await page.setViewportSize({ width: 320, height: 300 });
+    await expect(chat.button('Send')).toBeInViewport({ ratio: 1 });
     await chat.composer.press('Enter');
     await chat.replied();
     expect(provider.calls[0]?.prompt).toContain(code);

@@ -35,8 +35,8 @@ test('a name is masked for the model, restored for the user, and never stored on
 
     await page.reload();
     await expect(chat.reply.getByTestId('restored')).toHaveText('Jane Roe');
+    await expect.poll(async () => (await app.storedData()).disk).toContain('Dear **[PERSON_1]**');
     const stored = await app.storedData();
-    expect(stored.disk).toContain('Dear **[PERSON_1]**');
     expect(stored.disk + stored.tab + (await page.title())).not.toMatch(/Jane|Roe/);
 });
 

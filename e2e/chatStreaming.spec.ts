@@ -14,7 +14,8 @@ def quarterly_total(invoices, quarter):
 ![chart](https://pictures.example/chart.png) <b>raw</b>
 
 `;
-const PARAGRAPHS = Array.from({ length: 400 }, (_, index) => `Paragraph ${index} of a long answer.`).join('\n\n');
+// More than can stream before the test times out, so that the reply is still growing however slow the machine.
+const PARAGRAPHS = Array.from({ length: 4_000 }, (_, index) => `Paragraph ${index} of a long answer.`).join('\n\n');
 
 const scrollOf = (box: Locator) =>
     box.evaluate((it) => ({
@@ -35,6 +36,7 @@ test('code and tables scroll sideways and hold still while the reply grows, unti
     await chat.send('Show me a code sample and a table');
     await expect(chat.reply).toContainText('Paragraph 30 ');
     await expect(page.getByText('Generating')).toBeVisible();
+    await expect(page.getByRole('heading', { level: 1 })).toHaveText('Show me a code sample and a table');
     await expect.poll(async () => (await scrollOf(chat.list)).top).toBeGreaterThan(500);
 
     const [code, table] = [

@@ -88,6 +88,7 @@ test('the filtered feed catches up after a lost connection, and exports', async 
     await page.getByRole('radio', { name: /PCI/ }).click();
     await page.getByRole('button', { name: /^User/ }).click();
     await page.getByLabel('Search by email').fill('filtered');
+    await expect(page.getByRole('dialog').getByRole('radio', { name: /@/ })).toHaveCount(1);
     await page.getByRole('radio', { name: 'filtered@demo.example' }).click();
     await expect(page.getByTestId('event')).toHaveText([/Blocked prompt.*filtered@/]);
 

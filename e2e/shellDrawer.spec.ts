@@ -74,7 +74,7 @@ test('a long list loads a page at a time', async ({ app }) => {
     await expect(async () => {
         await drawer.getByTestId('conversations').evaluate((list) => list.scrollBy(0, 600));
         await expect(drawer.getByText('The oldest chat')).toBeInViewport({ timeout: 200 });
-    }).toPass({ timeout: 20_000 });
+    }).toPass({ intervals: [100] });
 });
 
 test('the keyboard opens the drawer, and Escape closes one layer at a time', async ({ app, page }) => {
@@ -126,6 +126,7 @@ test('on a wide window the drawer stays open, and addresses, reload and Back wor
     await page.goBack();
     await expectAt(0);
     await page.goForward();
+    await expectAt(1);
     await page.goForward();
     await expectAt(2);
 

@@ -21,24 +21,27 @@ test('acceptance 12: with the theme on System, the app turns dark when the devic
 
 test('a chosen theme overrides the device, and is painted before the app loads', async ({ app, page }) => {
     const me = await app.signIn({ path: '/settings' });
+    const savedTheme = async () => (await me.json('GET', '/me')).theme;
     const heading = page.getByRole('heading', { name: 'Settings' });
     await page.emulateMedia({ colorScheme: 'dark' });
+    await expect(heading).toHaveCSS('color', WHITE);
     await page.getByRole('radio', { name: 'Light' }).press('Space');
     await expect(heading).toHaveCSS('color', BLACK);
+    await expect.poll(savedTheme).toBe('light');
     await page.reload();
     await expect(heading).toHaveCSS('color', BLACK);
 
     await page.emulateMedia({ colorScheme: 'light' });
     await page.getByRole('radio', { name: 'Dark' }).click();
     await expect(heading).toHaveCSS('color', WHITE);
-    await expect.poll(async () => (await me.json('GET', '/me')).theme).toBe('dark');
+    await expect.poll(savedTheme).toBe('dark');
 
     await page.route('**/_expo/**', (route) => route.abort());
     await page.reload();
     await expect(page.locator('html')).toHaveCSS('background-color', DARK_SURFACE);
 });
 
-test('an API key is shown once, and works until it is revoked', async ({ app, page, gateway }) => {
+test('an API key is shown once, and works until it is revoked', async ({ app, page, gateway, toasts }) => {
     await app.signIn({ path: '/settings' });
     await page.getByRole('button', { name: 'Create a key' }).click();
     await page.getByLabel('Key name').fill('Editor');
@@ -55,7 +58,7 @@ test('an API key is shown once, and works until it is revoked', async ({ app, pa
     await page.getByRole('button', { name: 'Revoke Editor' }).click();
     await app.expectAccessible();
     await page.getByRole('dialog').getByRole('button', { name: 'Revoke' }).click();
-    await expect(page.getByText('Key revoked')).toBeVisible();
+    await expect.poll(() => toasts).toContain('Key revoked');
     expect((await tool.attempt('GET', '/v1/models')).status).toBe(401);
 });
 
@@ -80,5 +83,5 @@ test('signing out ends the session, and wipes the drafts and the offline copy', 
     await expect(page.getByText('Your session has expired')).toHaveCount(0);
     await expect(page).toHaveURL('/app');
     await expect.poll(() => app.storedData()).toEqual({ disk: '{}', tab: '{}' });
-    expect((await me.attempt('GET', '/me')).status).toBe(401);
+    await expect.poll(async () => (await me.attempt('GET', '/me')).status).toBe(401);
 });

@@ -28,6 +28,8 @@ export class ChatDriver {
     async chooseModel(name: string): Promise<void> {
         await this.button(/^Model: /).click();
         await this.sheet.getByRole('radio', { name }).first().click();
+        // Until it has gone, the sheet takes the focus back from the composer.
+        await this.sheet.waitFor({ state: 'hidden' });
     }
 
     /** Waits for the newest reply to end with some text. */

@@ -11,6 +11,8 @@ interface Fixtures {
     admin: ApiClient;
     /** The model `recorded`, and the receiver of pushes. */
     provider: RecordingProvider;
+    /** Every toast shown so far. One lasts two seconds, which a slow machine can spend between two looks. */
+    toasts: string[];
     freshState: undefined;
     conduct: undefined;
 }
@@ -34,6 +36,23 @@ export const test = base.extend<Fixtures, { gateway: BuiltGateway }>({
     app: ({ page, gateway }, use) => use(new AppDriver(page, gateway.url)),
     admin: ({ gateway }, use) => use(gateway.admin),
     provider: ({ gateway }, use) => use(gateway.provider),
+
+    toasts: [
+        async ({ context }, use) => {
+            const toasts: string[] = [];
+            await context.exposeFunction('reportToast', (text: string) => toasts.push(text));
+            await context.addInitScript(`{
+                let last;
+                new MutationObserver(() => {
+                    const text = document.querySelector('[data-testid=toast]')?.textContent;
+                    if (text && text !== last) reportToast(text);
+                    last = text;
+                }).observe(document, { subtree: true, childList: true, characterData: true });
+            }`);
+            await use(toasts);
+        },
+        { auto: true },
+    ],
 
     freshState: [
         async ({ gateway }, use) => {

@@ -1,4 +1,5 @@
 import { LIMITS } from '@gateway/contract';
+import { waitFor } from '@testing-library/react-native';
 import { standIn } from '@/testing/standInGateway';
 import { uploadFile } from './uploadFile';
 
@@ -30,8 +31,7 @@ test("a file that can't be read is refused with the gateway's reason, and remove
     standIn.on({ 'GET /files/f1': { id: 'f1', status: 'failed', error: 'The PDF has a password' } });
 
     await expect(uploadFile(picked, options())).rejects.toThrow('The PDF has a password');
-    await new Promise((resolve) => setTimeout(resolve));
-    expect(standIn.callsTo('DELETE /files/f1')).toHaveLength(1);
+    await waitFor(() => expect(standIn.callsTo('DELETE /files/f1')).toHaveLength(1));
 });
 
 test('a file over 20 MB is refused before any of it is sent', async () => {

@@ -6,6 +6,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { cleanup, renderAsync } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 import { ToastHost } from '@/dialogs/ToastHost';
+import { useToastStore } from '@/dialogs/toast';
 import { queryClient } from '@/gateway/queryClient';
 import type { RouteName, RouteParams, ScreenProps } from '@/navigation/routes';
 import { checkConnectivity } from '@/state/connectivityStore';
@@ -67,6 +68,7 @@ export async function resetApp(): Promise<void> {
     cleanup();
     standIn.reset();
     useSessionStore.setState({ session: null, hasExpired: false });
+    useToastStore.setState({ message: null });
     queryClient.clear();
     await Promise.all([checkConnectivity(), wipeDrafts(), AsyncStorage.clear()]);
     entries.clear();

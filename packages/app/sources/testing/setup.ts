@@ -1,5 +1,14 @@
 import '@/configure';
-import '@testing-library/react-native';
+import { configure } from '@testing-library/react-native';
+
+// A first render compiles what React Native loads lazily, which takes far more than the default second on a slow machine.
+configure({ asyncUtilTimeout: 30_000 });
+
+// A toast stays until the next test, so that a slow one can't miss it.
+jest.mock('@/dialogs/toast', () => {
+    const actual = jest.requireActual('@/dialogs/toast');
+    return { ...actual, toast: (message: string) => actual.useToastStore.setState({ message }) };
+});
 
 // Each of these stands in for native code, which Jest can't run.
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));

@@ -1,7 +1,7 @@
 export type { Detection } from './detection';
 export { jsonView, plainView, type TextView } from './json/textView';
 export { foldForMatch } from './normalise/fold';
-export { literalPlaceholders, PlaceholderBook } from './placeholders/placeholderBook';
+export { bentPlaceholders, literalPlaceholders, PlaceholderBook } from './placeholders/placeholderBook';
 export { placeholderNote } from './placeholders/placeholderNote';
 export * from './policy/markedText';
 export { markText, remarkText } from './policy/markText';
@@ -12,3 +12,4 @@ export { Restorable, type RestoredText, Restorer } from './restore/restorer';
 export { type TypedAddress, typedAddresses } from './restore/typedAddresses';
 export { KnownValues } from './terms/knownValues';
 export { TermMatcher } from './terms/termMatcher';
+export { wordRunsIn, wordRunsOf } from './terms/wordRuns';

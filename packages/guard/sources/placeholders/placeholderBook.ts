@@ -6,6 +6,13 @@ const STEMS = FINDING_TYPES.map((type) => type.replaceAll('_', SEPARATOR)).join(
 /** A little more than the restorer accepts, since skipping a number costs nothing. */
 const PLACEHOLDER_LIKE = new RegExp(`\\[(?:${STEMS})${SEPARATOR}\\d{1,9}|(?:${STEMS})\\\\?_\\d{1,9}`, 'gi');
 
+const WHOLE_FORM = new RegExp(`\\\\?\\[(?:${STEMS})${SEPARATOR}\\d{1,9}\\\\?\\]|(?:${STEMS})\\\\?_\\d{1,9}`, 'gi');
+
+/** What a text has that a model might write for a placeholder, other than the usual form: `EMAIL_1`, `[address_1]`. */
+export function bentPlaceholders(text: string): string[] {
+    return (text.match(WHOLE_FORM) ?? []).filter((form) => !/^\[[A-Z_]+\d+\]$/.test(form));
+}
+
 /** The placeholders that a text spells out itself, in their usual form. */
 export function literalPlaceholders({ text, marks }: MarkedText): string[] {
     const literals = text.match(PLACEHOLDER_LIKE);

@@ -27,6 +27,7 @@ export class AddressTracker {
     private isTableRow = false;
     /** The end of the open HTML tag, with its white space collapsed. */
     private tag: string | undefined;
+    private isInTagName = false;
 
     get isInside(): boolean {
         return this.kind !== undefined;
@@ -72,6 +73,8 @@ export class AddressTracker {
         if (this.kind === 'quoted') return false;
         if (this.kind === 'bare')
             return ENDS_BARE.test(char) || this.opensDestination(char) || (this.isTableRow && char === '|');
+        // `handlers["send"]("…")` is a call, and as a link it would lead to no host.
+        if (this.head === '' && /["'`]/.test(char)) return true;
         if (this.previous !== '\\' && char === '(') this.depth++;
         if (this.previous !== '\\' && char === ')') this.depth--;
         const isInAngles = this.head.startsWith('<') && this.previous !== '>';
@@ -103,8 +106,12 @@ export class AddressTracker {
 
     private opensAttribute(char: string): boolean {
         const { tag } = this;
-        if (this.previous === '<' && /[a-z]/i.test(char)) this.tag = char;
-        else if (tag === undefined || char === '>') this.tag = undefined;
+        const opensTag = this.previous === '<' && /[a-z]/i.test(char);
+        // `i<n;` is a comparison.
+        const isNoName = this.isInTagName && !/[\w\s/-]/.test(char);
+        this.isInTagName = opensTag || (this.isInTagName && /[\w-]/.test(char));
+        if (opensTag) this.tag = char;
+        else if (tag === undefined || char === '>' || isNoName) this.tag = undefined;
         else if (/\s/.test(char)) this.tag = `${tag.trimEnd()} `;
         else this.tag = tag.slice(-16) + char;
         return tag !== undefined && !/[\s>]/.test(char) && LINK_ATTRIBUTE.test(tag);

@@ -17,6 +17,8 @@ export class Restorable {
     constructor(
         readonly originals: ReadonlyMap<string, string>,
         typed: readonly TypedAddress[] = [],
+        /** Spellings that the request itself has, as in `SELECT ADDRESS_1`, which in its reply mean themselves. */
+        readonly literals: ReadonlySet<string> = new Set(),
     ) {
         this.reader = new PlaceholderReader(originals.keys());
         this.wholeAddresses = new Set(typed.map(({ whole }) => whole));
@@ -63,8 +65,9 @@ export class Restorer {
             const reading = this.restorable.reader.read(text, at, this.previous, isLast);
             if (reading === 'incomplete') break;
             const end = reading?.end ?? at + 1;
-            if (reading) this.onPlaceholder({ written: text.slice(at, end), placeholder: reading.placeholder });
-            else this.onChar(text[at] as string);
+            if (reading && !this.restorable.literals.has(text.slice(at, end)))
+                this.onPlaceholder({ written: text.slice(at, end), placeholder: reading.placeholder });
+            else for (let each = at; each < end; each++) this.onChar(text[each] as string);
             this.previous = text[end - 1];
             at = end;
         }

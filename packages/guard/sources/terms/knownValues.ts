@@ -29,6 +29,7 @@ function isTooCommon(text: string, words: Token[], type: FindingType): boolean {
 export class KnownValues {
     private readonly kinds = new Map<string, Kind>();
     private readonly phrases = new PhraseIndex<Kind>();
+    private readonly common = new PhraseIndex<{ text: string; kind: Kind }>();
     private readonly names: NameParts;
 
     /** `isOrdinaryWord` adds to the built-in list of name parts that are also words. */
@@ -41,10 +42,12 @@ export class KnownValues {
         const tokens = tokensOf(value);
         const words = tokens.filter(({ isWord }) => isWord);
         if (type === 'PERSON') this.names.add(value);
-        if (isTooCommon(value, words, type)) return;
-
         const kind = this.kinds.get(category + type) ?? { category, type };
         this.kinds.set(category + type, kind);
+        if (isTooCommon(value, words, type)) {
+            if (value.length > 1) this.common.add(value, { text: value, kind });
+            return;
+        }
         for (let at = 0; at < tokens.length; at += PIECE_TOKENS) {
             const first = Math.max(0, Math.min(at, tokens.length - PIECE_TOKENS));
             const piece = tokens.slice(first, first + PIECE_TOKENS);
@@ -53,13 +56,17 @@ export class KnownValues {
         }
     }
 
-    find(text: string): Detection[] {
-        if (this.phrases.isEmpty && this.names.isEmpty) return [];
-        return findInReadings(text, (normalised) => this.findIn(normalised));
+    /** `withCommon` adds the values that are too common to follow, where they stand exactly as they were found. */
+    find(text: string, { withCommon = false } = {}): Detection[] {
+        if (this.kinds.size === 0) return [];
+        return findInReadings(text, (normalised) => this.findIn(normalised, withCommon && !this.common.isEmpty));
     }
 
-    private findIn(text: string): Detection[] {
+    private findIn(text: string, withCommon: boolean): Detection[] {
         const matches = this.phrases.find(text);
+        for (const { start, end, value } of withCommon ? this.common.find(text) : []) {
+            if (text.slice(start, end) === value.text) matches.push({ start, end, value: value.kind });
+        }
         const names = [...this.names.find(text), ...matches.filter(({ value }) => value.type === 'PERSON')];
         const found: Detection[] = joinSpans(names, (gap) => isWithinName(text, gap)).map(({ start, end }) => {
             return { category: 'PII', type: 'PERSON', start, end, reason: NAME_REASON };

@@ -52,7 +52,7 @@ export async function chatSend(
             const scanned = texts.map((part, at) => ({
                 text: part,
                 detections: detections[at] ?? [],
-                isFromUser: true,
+                author: 'user' as const,
             }));
             const findings = memory.screening.findingsIn(scanned, policy);
             const taught = memory.screening.takeLessons();

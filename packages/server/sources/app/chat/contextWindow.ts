@@ -15,6 +15,12 @@ export function tooLongFor({ displayName }: StoredModel): GatewayError {
     return new GatewayError(413, 'too_long', message);
 }
 
+/** With OpenAI's status and code, on which its clients shorten their history. */
+export function apiTooLongFor({ displayName }: StoredModel): GatewayError {
+    const message = `The request is too long for the context of ${displayName}. Shorten it, or choose a larger model.`;
+    return new GatewayError(400, 'context_length_exceeded', message);
+}
+
 /** The newest whole turns that fit in `room`. */
 export function newestTurns(history: readonly HistoryItem[], room: number): readonly HistoryItem[] {
     let start = history.length;

@@ -1,5 +1,5 @@
 import type { Category } from '@gateway/contract';
-import { discardOriginals, isRemoved, type MarkedText, type Policy } from '@gateway/guard';
+import { discardOriginals, isRemoved, literalPlaceholders, type MarkedText, type Policy } from '@gateway/guard';
 import type { SQL } from 'drizzle-orm';
 import { type AuditEntry, auditCommit } from '@/app/audit/auditWrites';
 import type { ConversationMemory } from '@/app/chat/conversationMemory';
@@ -32,6 +32,8 @@ export interface JudgedPrompt {
 export function promptSettle(services: Services, turn: Turn, judged: JudgedPrompt): Promise<LastEvent> {
     const { blockedFor, needsConfirmation } = judged.verdict;
     if (blockedFor) return reject(services, turn, judged, blockedFor);
+    const instructions = { text: judged.setup.assistant?.instructions ?? '', marks: [] };
+    judged.memory.screening.book.reserve(literalPlaceholders(instructions));
     const parts = judged.memory.screening.assign(
         judged.prompt.parts.map((part): MarkedText => discardOriginals(part, isRemoved)),
     );

@@ -19,7 +19,7 @@ export async function replyScan(
 ): Promise<MarkedText> {
     if (text === '') return { text, marks };
     const [detections = []] = await services.scanner.scan([text]);
-    const [found = []] = screening.findingsIn([{ text, detections, isFromUser: false }], policy);
+    const [found = []] = screening.findingsIn([{ text, detections, author: 'model' }], policy);
     const restored = new Set(marks);
     const marked = markText(text, found, policy, marks);
     const asWritten = (mark: Mark): Mark => (restored.has(mark) ? mark : { ...mark, action: 'allow' });

@@ -1,7 +1,7 @@
 import { type Conversation, LIMITS } from '@gateway/contract';
-import { type MarkedText, maskAll, type Policy } from '@gateway/guard';
+import { type MarkedText, maskAll } from '@gateway/guard';
 import type { ConversationRow } from '@/app/conversations/conversationOwned';
-import { cacheableText } from '@/app/policy/cacheableText';
+import type { Cacheable } from '@/app/policy/cacheableText';
 import { expiryOf } from '@/app/vault/vault';
 import type { Services } from '@/services';
 
@@ -26,8 +26,9 @@ export function titleFields(
     writtenAt: Date,
 ): TitleFields {
     return {
+        // Longer than it is shown, so that a later term is found where the title cuts it.
         maskedTitle: cipher.seal(
-            startOf(maskAll(marked).text, LIMITS.titleChars),
+            startOf(maskAll(marked).text, LIMITS.titleChars + LIMITS.termChars),
             `conversations.maskedTitle:${conversationId}`,
         ),
         restoredTitle: cipher.seal(
@@ -38,12 +39,14 @@ export function titleFields(
     };
 }
 
-/** Only a conversation with no title yet needs no `policy`. */
-export function asConversation({ cipher }: Services, row: ConversationRow, policy?: Policy): Conversation {
+/** Only a conversation with no title yet needs no `cacheable`. */
+export function asConversation({ cipher }: Services, row: ConversationRow, cacheable?: Cacheable): Conversation {
     const { id, modelId, assistantId, useCompanyData, restoredTitle, titleExpiresAt } = row;
     const storedTitle = row.maskedTitle ? cipher.open(row.maskedTitle, `conversations.maskedTitle:${id}`) : '';
     const isRestorable = restoredTitle && titleExpiresAt && titleExpiresAt > new Date();
-    const title = isRestorable ? cipher.open(restoredTitle, `conversations.restoredTitle:${id}`) : storedTitle;
-    const maskedTitle = policy ? cacheableText({ text: storedTitle, marks: [] }, policy) : '';
+    const title = isRestorable
+        ? cipher.open(restoredTitle, `conversations.restoredTitle:${id}`)
+        : startOf(storedTitle, LIMITS.titleChars);
+    const maskedTitle = startOf(cacheable?.(id, { text: storedTitle, marks: [] }) ?? '', LIMITS.titleChars);
     return { id, title, maskedTitle, modelId, assistantId, useCompanyData, updatedAt: row.updatedAt.toISOString() };
 }

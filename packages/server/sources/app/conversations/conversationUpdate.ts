@@ -50,7 +50,7 @@ async function screenedTitle(services: Services, id: string, text: string): Prom
     ]);
     const screening = await screeningLoad(services, id, vault);
     screening.book.reserve(vault.keys());
-    const [findings = []] = screening.findingsIn([{ text, detections, isFromUser: true }], policy);
+    const [findings = []] = screening.findingsIn([{ text, detections, author: 'user' }], policy);
     const [marked = EMPTY_TEXT] = screening.assign([discardOriginals(markText(text, findings, policy), isRemoved)]);
     return titleFields(services, id, marked, new Date());
 }

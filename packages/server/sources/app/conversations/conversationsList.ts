@@ -4,7 +4,7 @@ import { and, desc, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import { ownedBy } from '@/app/conversations/conversationOwned';
 import { asConversation } from '@/app/conversations/conversationTitle';
 import type { Actor } from '@/app/identity/actor';
-import { policyCurrent } from '@/app/policy/policyCurrent';
+import { cacheableText } from '@/app/policy/cacheableText';
 import { searchWords, splitSearchWords } from '@/app/vault/searchWords';
 import { badInput } from '@/gatewayError';
 import type { Services } from '@/services';
@@ -23,7 +23,7 @@ export async function conversationsList(
     const wanted = foldForMatch(q).trim();
     const hasAllWords = containsAll(splitSearchWords(searchWords(services, actor.id, wanted)));
     const batchSize = wanted ? SEARCH_BATCH : limit + 1;
-    const policy = await policyCurrent(services);
+
     const found: Conversation[] = [];
     for (let from = cursor; found.length <= limit; ) {
         const rows = await services.db
@@ -32,8 +32,12 @@ export async function conversationsList(
             .where(and(ownedBy(actor), from ? olderThan(from) : undefined))
             .orderBy(desc(conversations.updatedAt), desc(conversations.id))
             .limit(batchSize);
+        const cacheable = await cacheableText(
+            services,
+            rows.map(({ id }) => id),
+        );
         for (const row of rows) {
-            const conversation = asConversation(services, row, policy);
+            const conversation = asConversation(services, row, cacheable);
             if (row.hasAllWords || foldForMatch(conversation.title).includes(wanted)) found.push(conversation);
             from = cursorAt(conversation);
         }

@@ -1,3 +1,4 @@
+import { LIMITS } from '@gateway/contract';
 import type { Detection } from '@gateway/guard';
 
 export interface PassageContent {
@@ -5,12 +6,15 @@ export interface PassageContent {
     /** Where it begins in its document. */
     start: number;
     detections: Detection[];
+    /** The text on each side, so that a custom term is found where the passage cuts it. */
+    margins?: [before: string, after: string];
 }
 
 /** About 200 tokens of English; the embedding model reads 256. */
 const MAX_CHARS = 900;
 const MIN_CHARS = 350;
 const OVERLAP_CHARS = 160;
+const MARGIN_CHARS = LIMITS.termChars;
 const SENTENCE_END = /\n\s*|[.!?]["'’”)\]]?\s+|[。！？]/g;
 /** Where a passage may end, best first. */
 const ENDS = [/\n\s*\n/g, /\n/g, SENTENCE_END, /\s/g];
@@ -29,7 +33,11 @@ export function* passagesCut(text: string, detections: readonly Detection[]): Ge
                 start: Math.max(found.start, start) - start,
                 end: Math.min(found.end, end) - start,
             }));
-        yield { text: text.slice(start, end), start, detections: clipped };
+        const margins: PassageContent['margins'] = [
+            text.slice(Math.max(0, start - MARGIN_CHARS), start),
+            text.slice(end, end + MARGIN_CHARS),
+        ];
+        yield { text: text.slice(start, end), start, detections: clipped, margins };
     }
 }
 

@@ -1,5 +1,5 @@
 import type { Notice } from '@gateway/contract';
-import type { Detection } from '@gateway/guard';
+
 import { and, eq, inArray } from 'drizzle-orm';
 import type { TurnAssistant } from '@/app/assistants/assistantForTurn';
 import { filesAwaitIndexed } from '@/app/files/filesIndex';
@@ -13,12 +13,9 @@ import { SearchUnavailable } from '@/embedding/searchUnavailable';
 import type { Services } from '@/services';
 import { connections, documents, passages } from '@/storage/schema';
 
-export interface FoundPassage {
+export interface FoundPassage extends PassageContent {
     id: string;
     title: string;
-    text: string;
-    /** From the scan of the whole document, with offsets into `text`. */
-    detections: Detection[];
 }
 
 export interface SearchRequest {
@@ -86,8 +83,8 @@ async function bestPassages(
         best = (await hitsOf(services, { ...scope, connectionIds: [] }, vector)).slice(0, PASSED_TO_MODEL);
     }
     return best.map(({ id, documentId, title, content }) => {
-        const { text, detections } = services.cipher.open<PassageContent>(content, `passages.content:${id}`);
-        return { id, title: services.cipher.open(title, `documents.title:${documentId}`), text, detections };
+        const passage = services.cipher.open<PassageContent>(content, `passages.content:${id}`);
+        return { id, title: services.cipher.open(title, `documents.title:${documentId}`), ...passage };
     });
 }
 

@@ -1,5 +1,5 @@
 import type { Message, Page, PageQuery } from '@gateway/contract';
-import type { Policy } from '@gateway/guard';
+
 import { and, desc, eq, lt } from 'drizzle-orm';
 import { conversationOwned } from '@/app/conversations/conversationOwned';
 import type { Actor } from '@/app/identity/actor';
@@ -7,8 +7,8 @@ import { sourceTitles } from '@/app/knowledge/sourceTitles';
 import { type MessageRow, messagesOpen } from '@/app/messages/messagesOpen';
 import { attachmentsOf, bodyOf, type OpenMessage } from '@/app/messages/openMessage';
 import { bubbleOf } from '@/app/messages/promptBubble';
-import { cacheableText } from '@/app/policy/cacheableText';
-import { policyCurrent } from '@/app/policy/policyCurrent';
+import { type Cacheable, cacheableText } from '@/app/policy/cacheableText';
+
 import { badInput } from '@/gatewayError';
 import type { Services } from '@/services';
 import { messages } from '@/storage/schema';
@@ -38,19 +38,19 @@ export async function messagesList(
         .limit(limit + 1);
     const rows = newest.slice(0, limit).reverse();
     const sourceIds = [...new Set(rows.flatMap((row) => row.sourceIds))];
-    const [policy, opened, titles] = await Promise.all([
-        policyCurrent(services),
+    const [cacheable, opened, titles] = await Promise.all([
+        cacheableText(services, [conversationId]),
         messagesOpen(services, rows),
         sourceIds.length > 0 ? sourceTitles(services, actor, sourceIds) : new Map<string, string>(),
     ]);
     return {
-        items: opened.map((message) => asMessage(message, titles, policy)),
+        items: opened.map((message) => asMessage(message, titles, cacheable)),
         nextCursor: newest.length > limit ? String(rows[0]?.position) : null,
     };
 }
 
-function asMessage(message: MessageRow & OpenMessage, titles: Map<string, string>, policy: Policy): Message {
-    const { id, role, status, notices, error, modelUsed } = message;
+function asMessage(message: MessageRow & OpenMessage, titles: Map<string, string>, cacheable: Cacheable): Message {
+    const { id, conversationId, role, status, notices, error, modelUsed } = message;
     const body = bodyOf(message);
     const restored = body.marks.flatMap(({ start, end, action, lost, placeholder }) => {
         return action === 'mask' && !lost && placeholder ? [{ start, end, placeholder }] : [];
@@ -64,11 +64,11 @@ function asMessage(message: MessageRow & OpenMessage, titles: Map<string, string
         modelUsed,
         ...(role === 'user' ? { ...bubbleOf(body), restored: [] } : { text: body.text, findings: [], restored }),
         // The app keeps this on disk, so a reply that couldn't be scanned gives none.
-        maskedText: message.scanned ? cacheableText(body, policy) : '',
+        maskedText: message.scanned ? cacheable(conversationId, body) : '',
         attachments: attachmentsOf(message).map(({ fileId, name }) => ({
             fileId,
             name: name.text,
-            maskedName: cacheableText(name, policy),
+            maskedName: cacheable(conversationId, name),
         })),
         sources: message.sourceIds.map((sourceId, at) => ({
             index: at + 1,

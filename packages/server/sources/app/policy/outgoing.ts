@@ -1,5 +1,6 @@
 import type { Category, FindingType } from '@gateway/contract';
 import {
+    bentPlaceholders,
     isMasked,
     isRevealed,
     type MarkedText,
@@ -20,6 +21,7 @@ interface Source {
     policy: Policy;
     values: MaskedValue[];
     typed: TypedAddress[];
+    literals: string[];
     hidesAnything: boolean;
 }
 
@@ -45,9 +47,9 @@ export class Outgoing {
             return placeholder ? [{ placeholder, original: marked.text.slice(start, end), type, categories }] : [];
         });
         const typed = isSupplied ? view.pieces(marked).flatMap(typedAddresses) : [];
-        return new Outgoing(view.render(marked), [
-            { policy, values, typed, hidesAnything: !marked.marks.every(isRevealed) },
-        ]);
+        const text = view.render(marked);
+        const hidesAnything = !marked.marks.every(isRevealed);
+        return new Outgoing(text, [{ policy, values, typed, literals: bentPlaceholders(text), hidesAnything }]);
     }
 
     /** A template tag: its literal parts are ours, and nothing unscreened can be put between them. */

@@ -23,6 +23,7 @@ export interface Clearance {
 export function requestClear(draft: DraftRequest, policy: Policy): Clearance {
     const values = new Map<string, MaskedValue>();
     const typed: TypedAddress[] = [];
+    const literals = new Set<string>();
     let needsNote = false;
 
     function release(field: unknown): unknown {
@@ -32,6 +33,7 @@ export function requestClear(draft: DraftRequest, policy: Policy): Clearance {
                 if (source.policy !== policy) throw new Error('A text was screened under another policy');
                 for (const value of source.values) values.set(value.placeholder, value);
                 for (const address of source.typed) typed.push(address);
+                for (const literal of source.literals) literals.add(literal);
                 needsNote ||= source.hidesAnything;
             }
             return field.text.toWellFormed();
@@ -43,7 +45,7 @@ export function requestClear(draft: DraftRequest, policy: Policy): Clearance {
     const request = release(draft) as ClearedRequest;
     const originals = new Map([...values].map(([placeholder, { original }]) => [placeholder, original]));
     if (needsNote) addToSystemMessage(request.messages, placeholderNote(originals));
-    return { request, values, restorable: new Restorable(originals, typed) };
+    return { request, values, restorable: new Restorable(originals, typed, literals) };
 }
 
 /** Some chat templates take only one system message. */

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, gt, isNull, or, type SQL, sql } from 'drizzle-orm';
-import { type KnownValue, type Lesson, Screening } from '@/app/policy/screening';
-import { wordHasher, wordsOf } from '@/app/vault/searchWords';
+import { and, eq, gt, inArray, isNull, or, type SQL, sql } from 'drizzle-orm';
+import { type KnownValue, type Lesson, valueKey } from '@/app/policy/lessonsIn';
+import { Screening } from '@/app/policy/screening';
+import { type Trace, traceFinder, tracesOf } from '@/app/vault/traces';
 import { expiryOf, type Owner, type VaultValue } from '@/app/vault/vault';
 import type { Services } from '@/services';
 import { lessons } from '@/storage/schema';
@@ -9,20 +10,8 @@ import { insertRows } from '@/storage/writeTogether';
 
 interface StoredLessons {
     values?: KnownValue[];
-    /** Words of redacted values, with a keyed hash as their `text`. */
-    traces?: KnownValue[];
+    traces?: Trace[];
     excused?: KnownValue[];
-}
-
-/** A name is followed by its parts. A card is found by its form anyway, and its hash could be guessed. */
-function tracesOf(services: Services, conversationId: string, redacted: readonly KnownValue[]): KnownValue[] {
-    if (redacted.length === 0) return [];
-    const hashOf = wordHasher(services, conversationId);
-    return redacted.flatMap(({ text, type, category }) => {
-        const words = wordsOf(text);
-        const isTraced = type === 'PERSON' || (words.length === 1 && category !== 'PCI');
-        return isTraced ? words.map((word) => ({ text: hashOf(word), type, category })) : [];
-    });
 }
 
 type LessonsRow = typeof lessons.$inferSelect;
@@ -43,7 +32,7 @@ export function lessonsWrite(
     message: { id: string; createdAt: Date },
     taught: readonly Lesson[],
 ): SQL | undefined {
-    const distinct = [...new Map(taught.map((lesson) => [lesson.text, lesson])).values()];
+    const distinct = [...new Map(taught.map((lesson) => [valueKey(lesson), lesson])).values()];
     const withFate = (wanted: Lesson['fate']): KnownValue[] =>
         distinct.flatMap(({ fate, ...value }) => (fate === wanted ? [value] : []));
     const excused = withFate('excused');
@@ -93,20 +82,24 @@ export async function screeningLoad(
                 or(isNull(lessons.expiresAt), gt(lessons.expiresAt, new Date())),
             ),
         );
-    const traced = new Map<string, KnownValue>();
-    for (const row of rows) {
-        const { values, traces, excused } = openRow(services, row);
+    const opened = rows.map((row) => openRow(services, row));
+    for (const { values, excused } of opened) {
         for (const value of excused) screening.noteExcused(value);
-        for (const value of values) screening.learn(value);
-        for (const trace of traces) traced.set(trace.text, trace);
+        for (const value of values) screening.known.add(value);
     }
-    if (traced.size > 0) {
-        const hashOf = wordHasher(services, conversationId);
-        screening.recognise = (text) =>
-            wordsOf(text).flatMap((word) => {
-                const trace = traced.get(hashOf(word));
-                return trace ? [{ ...trace, text: word }] : [];
-            });
-    }
+    const traces = opened.flatMap((stored) => stored.traces);
+    if (traces.length > 0) screening.recognise = traceFinder(services, conversationId, traces);
     return screening;
+}
+
+/** The never-flag values that the conversations hold. */
+export async function excusedRead(
+    services: Services,
+    conversationIds: readonly string[],
+): Promise<{ conversationId: string; values: KnownValue[] }[]> {
+    const rows = await services.db
+        .select()
+        .from(lessons)
+        .where(and(inArray(lessons.conversationId, [...conversationIds]), isNull(lessons.expiresAt)));
+    return rows.map((row) => ({ conversationId: row.conversationId, values: openRow(services, row).excused }));
 }

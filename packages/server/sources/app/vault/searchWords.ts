@@ -15,7 +15,7 @@ function wordsIn(chunk: string): string[] {
 }
 
 /** A text's distinct words, folded. */
-export function wordsOf(text: string): string[] {
+function wordsOf(text: string): string[] {
     return [...new Set([...new Set(text.split(/\s+/))].flatMap(wordsIn))];
 }
 

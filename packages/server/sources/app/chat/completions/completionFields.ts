@@ -8,7 +8,7 @@ import { badInput, GatewayError } from '@/gatewayError';
 /** One text of an API request. */
 export interface Field {
     view: TextView;
-    /** The role of the message that it is the content of, if any. */
+    /** The role of the message whose content or tool arguments it is, if any. */
     role?: CompletionMessage['role'];
     /** A user or tool message after the last assistant turn. The rest is history. */
     isNew: boolean;
@@ -66,7 +66,7 @@ export function completionFields(request: CompletionRequest): CompletionFields {
         const calls = message.tool_calls?.map((call) => ({
             id: callId(call.id),
             name: nameSlot(call.function.name),
-            json: slot(jsonView(call.function.arguments)),
+            json: slot(jsonView(call.function.arguments), { role }),
         }));
         return (cleared: readonly Outgoing[]): DraftMessage => ({
             role: role === 'developer' ? 'system' : role,

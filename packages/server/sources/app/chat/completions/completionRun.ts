@@ -5,15 +5,19 @@ import { type AuditEntry, auditCommit } from '@/app/audit/auditWrites';
 import { completionFields, type Field, wantsJson } from '@/app/chat/completions/completionFields';
 import { completionCandidates } from '@/app/chat/completions/completionModels';
 import { type CompletionDelta, CompletionReply } from '@/app/chat/completions/completionReply';
+import { apiTooLongFor } from '@/app/chat/contextWindow';
 import { type Finish, replyGenerate } from '@/app/chat/replyGenerate';
 import { whileRunning } from '@/app/chat/runningTurns';
 import type { Actor } from '@/app/identity/actor';
+import type { ScannedText } from '@/app/policy/lessonsIn';
 import { Outgoing } from '@/app/policy/outgoing';
 import { policyCurrent } from '@/app/policy/policyCurrent';
 import { Screening } from '@/app/policy/screening';
 import { blockedMessage, type Verdict, verdictOn } from '@/app/policy/verdict';
 import { GatewayError } from '@/gatewayError';
 import type { Services } from '@/services';
+
+const AUTHORS: Record<string, ScannedText['author']> = { user: 'user', assistant: 'model' };
 
 /** Where an API reply goes. */
 export interface CompletionListener {
@@ -73,17 +77,19 @@ export async function completionRun(
             signal,
             models,
             audit,
-            draft(_model, policy) {
+            draft(model, policy) {
                 const { marked } =
                     policy === accepted.policy ? accepted : screen(fields, detections, policy, isConfirmed);
-                const assembled = assemble(
-                    fields.map(({ view, role }, at) =>
-                        Outgoing.of(marked[at] as MarkedText, policy, {
-                            view,
-                            isSupplied: role !== undefined && role !== 'assistant',
-                        }),
-                    ),
+                const cleared = fields.map(({ view, role }, at) =>
+                    Outgoing.of(marked[at] as MarkedText, policy, {
+                        view,
+                        isSupplied: role !== undefined && role !== 'assistant',
+                    }),
                 );
+                // Some servers would cut it silently.
+                if (cleared.reduce((sum, { tokens }) => sum + tokens, 0) > model.contextTokens)
+                    return apiTooLongFor(model);
+                const assembled = assemble(cleared);
                 toolNames = assembled.toolNames;
                 return assembled.draft;
             },
@@ -102,11 +108,13 @@ export async function completionRun(
 
 function screen(fields: Field[], detections: Detection[][], policy: Policy, isConfirmed: boolean): Screened {
     const screening = new Screening();
-    const scanned = fields.map(({ view, role }, at) => ({
-        text: view.text,
-        detections: detections[at] ?? [],
-        isFromUser: role === 'user',
-    }));
+    const scanned = fields.map(
+        ({ view, role }, at): ScannedText => ({
+            text: view.text,
+            detections: detections[at] ?? [],
+            author: (role && AUTHORS[role]) ?? 'other',
+        }),
+    );
     const findings = screening.findingsIn(scanned, policy);
     const marked = fields.map(({ view }, at) => view.confine(markText(view.text, findings[at] ?? [], policy)));
     const isNew = (_: unknown, at: number): boolean => fields[at]?.isNew === true;

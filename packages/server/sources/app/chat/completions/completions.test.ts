@@ -150,3 +150,10 @@ test('never passes a cut stream off as whole', async () => {
         gateway.provider.calls.length === 2 ? { text: 'half', ending: 'cut' } : { text: 'whole' };
     expect((await client.chat.completions.create(ask('Hi'))).choices[0].message.content).toBe('whole');
 });
+
+test("refuses what can't fit the model's context, which some servers would cut silently", async () => {
+    await gateway.addModel('small', { contextTokens: 4_096 });
+    const tooLong = client.chat.completions.create(ask('the quick fox. '.repeat(1_000), { model: 'small' }));
+    await expect(tooLong).rejects.toMatchObject({ status: 400, code: 'context_length_exceeded' });
+    expect(gateway.provider.calls).toEqual([]);
+});

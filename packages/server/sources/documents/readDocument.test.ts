@@ -25,11 +25,38 @@ describe('text', () => {
 
     test.each([
         ['Windows-1251', iconv.encode('Пациент Иван Петров', 'windows-1251')],
+        ...[
+            'Łukasz Wałęsa',
+            'Łukasz Nowak',
+            'Anna Dąbrowska',
+            'MAŁGORZATA',
+            'Żaneta',
+            'Michał Nowak',
+            'Kamiński',
+            'Wiśniewski',
+            'Dvořák',
+            'Mureşan',
+            'Petrović',
+        ].map((name) => [`${name} in Windows-1250`, iconv.encode(name, 'windows-1250')]),
+        ...['José García', 'Renée', 'Müller', 'González', 'João', 'François', 'Name\rMuñoz\r'].map((name) => [
+            `${JSON.stringify(name)} in Mac Roman`,
+            iconv.encode(name, 'macintosh'),
+        ]),
         ['Shift JIS', iconv.encode('患者は山田太郎です。', 'shift_jis')],
         ['UTF-8 with a stray byte', Buffer.concat([Buffer.from('José Núñez '), Buffer.from([0xa3])])],
         ['UTF-32', iconv.encode('Jane Roe', 'utf-32le', { addBOM: true })],
     ])('%s is refused rather than garbled', async (_, bytes) => {
         expect(await read('notes.txt', bytes)).toEqual({ error: expect.stringContaining('Save it as UTF-8') });
+    });
+
+    test.each([
+        '£5k, £million, £unit, GB£40, ¥300, ¼lb',
+        '4 m³, 9 m³h, 2 cm³/s, 10³, a source¹ and a note³',
+        '¿qué? ¡Sí! Muñoz, 1º, Nº4, Mª José',
+        'Œuvre, cœur, l’été, Søren Kjær, Øyvind, Þórður',
+        'Šimek, ŽIŽEK, Straße, §4, Acme™, João, 5‰',
+    ])('%s in Windows-1252 is read', async (text) => {
+        expect(await read('notes.txt', iconv.encode(text, 'windows-1252'))).toEqual({ text });
     });
 });
 
@@ -61,6 +88,15 @@ test('Word gives headers, tables, text boxes, notes and comments, but not what w
     expect(await read('report.docx', sampleDocx(body.join(''), links))).toEqual({
         text: 'Acme\nConfidential\n\nJane Roe\nIn a box\nA\tB\nWard Seven |  | 12\n\nNotes:\nSee annex\n\nComments:\nCheck this',
     });
+});
+
+test('Word gives the HTML and text that it would import, in their places', async () => {
+    const body = `${paragraph('Cover')}<w:altChunk r:id="r1"/>${paragraph('Between')}<w:altChunk r:id="r0"/>`;
+    const links = [
+        { type: 'aFChunk', path: 'word/last.txt', xml: 'The end' },
+        { type: 'aFChunk', path: 'word/first.htm', xml: '<p>Jos&eacute; Roe' },
+    ];
+    expect(await read('export.docx', sampleDocx(body, links))).toEqual({ text: 'Cover\nJosé Roe\nBetween\nThe end' });
 });
 
 test('Excel gives values as they are shown, in their columns', async () => {
@@ -145,6 +181,13 @@ test.each([
     ['cut.pdf', '%PDF-1.4\n1 0 obj', 'damaged'],
     ['cut.docx', sampleDocx(paragraph('Hello')).subarray(0, 200), 'damaged'],
     ['broken.docx', sampleDocx('<w:p>'), 'damaged'],
+    [
+        'export.docx',
+        sampleDocx(`${paragraph('Cover')}<w:altChunk r:id="r0"/>`, [
+            { type: 'aFChunk', path: 'word/a.mht', xml: 'Body' },
+        ]),
+        'Open it in Word',
+    ],
     ['locked.xlsx', Buffer.concat([compoundFile, Buffer.from('EncryptedPackage', 'utf16le')]), 'password-protected'],
     ['old.doc', compoundFile, "format can't be read"],
     ['rich.txt', "{\\rtf1 Jos\\'e9}", "format can't be read"],

@@ -4,6 +4,7 @@ import { decodeText } from '@/documents/formats/decodeText';
 import { readHtml } from '@/documents/formats/readHtml';
 import { readOffice } from '@/documents/formats/readOffice';
 import { readPdf } from '@/documents/formats/readPdf';
+import { spellSuperscripts } from '@/documents/formats/superscripts';
 
 export interface NamedBytes {
     name: string;
@@ -19,7 +20,7 @@ export async function readDocument({ name, bytes }: NamedBytes): Promise<Extract
     try {
         const { text, warning } = await readFormat(name, Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length));
         refuseTooMuchText(text.length);
-        const tidy = text
+        const tidy = spellSuperscripts(text)
             .replace(/\r\n?/g, '\n')
             .replace(/\n{3,}/g, '\n\n')
             .trim();

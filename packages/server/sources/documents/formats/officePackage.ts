@@ -13,8 +13,10 @@ interface Link {
     path: string;
 }
 
-/** The XML parts of a DOCX, XLSX or PPTX file, and the links between them. */
+/** The XML and text parts of a DOCX, XLSX or PPTX file, and the links between them. */
 export class OfficePackage {
+    /** The path of the document, workbook or presentation itself. */
+    readonly main: string;
     private readonly parts: Map<string, Uint8Array>;
 
     constructor(bytes: Uint8Array) {
@@ -22,7 +24,7 @@ export class OfficePackage {
         // fflate writes no more of a part than the size that it declares.
         const parts = unzipSync(bytes, {
             filter({ name, originalSize }) {
-                if (!/\.(xml|rels)$/i.test(name)) return false;
+                if (!/\.(xml|rels|x?html?|txt)$/i.test(name)) return false;
                 unpacked += originalSize;
                 if (unpacked > MAX_UNPACKED_BYTES)
                     throw new Unreadable('The file unpacks to more than 200 MB. Split it.');
@@ -32,15 +34,18 @@ export class OfficePackage {
         this.parts = new Map(
             Object.entries(parts).map(([name, part]) => [name.replaceAll('\\', '/').toLowerCase(), part]),
         );
+        this.main = this.linked('', ['officeDocument'])[0] ?? '';
+    }
+
+    bytes(path: string): Buffer {
+        const part = this.parts.get(path);
+        if (!part) throw new Error('A part is missing');
+        return Buffer.from(part.buffer, part.byteOffset, part.length);
     }
 
     xml(path: string): string {
-        const part = this.parts.get(path);
-        if (!part) throw new Error('A part is missing');
-        return iconv.decode(
-            Buffer.from(part.buffer, part.byteOffset, part.length),
-            (part[0] ?? 0) >= 0xfe ? 'utf-16' : 'utf-8',
-        );
+        const part = this.bytes(path);
+        return iconv.decode(part, (part[0] ?? 0) >= 0xfe ? 'utf-16' : 'utf-8');
     }
 
     /** The parts of these types that `from` links to, type by type. The package itself is ''. */
@@ -53,11 +58,20 @@ export class OfficePackage {
 
     /** A workbook's sheets or a presentation's slides, in their order. */
     listed(from: string, element: string): { path: string; attributes: Attributes }[] {
-        const paths = new Map(this.links(from).map(({ id, path }) => [id, path]));
+        const targetOf = this.targets(from);
         return elementsOf(this.xml(from), element).flatMap((attributes) => {
-            const linkId = Object.entries(attributes).find(([name]) => name.endsWith(':id'))?.[1];
-            return linkId ? [{ path: paths.get(linkId) ?? '', attributes }] : [];
+            const path = targetOf(attributes);
+            return path === undefined ? [] : [{ path, attributes }];
         });
+    }
+
+    /** Finds the part that an element of `from` points to, if it points to any. */
+    targets(from: string): (attributes: Attributes) => string | undefined {
+        const paths = new Map(this.links(from).map(({ id, path }) => [id, path]));
+        return (attributes) => {
+            const linkId = Object.entries(attributes).find(([name]) => name.endsWith(':id'))?.[1];
+            return linkId ? (paths.get(linkId) ?? '') : undefined;
+        };
     }
 
     private links(from: string): Link[] {

@@ -1,4 +1,5 @@
 import { Parser } from 'htmlparser2';
+import { raised } from '@/documents/formats/superscripts';
 
 const UNSEEN = /^(script|style|template|svg)$/;
 const CELL = /^t[dh]$/;
@@ -9,7 +10,7 @@ const LINE =
 /** What a reader of the page would see, with a table's rows on a line each. */
 export function readHtml(html: string): string {
     const pieces: string[] = [];
-    const depth = { unseen: 0, cell: 0, pre: 0 };
+    const depth = { unseen: 0, cell: 0, pre: 0, sup: 0 };
     let isFirstCell = true;
     let breaks = 0;
 
@@ -20,7 +21,7 @@ export function readHtml(html: string): string {
     function cross(name: string, step: 1 | -1): void {
         if (UNSEEN.test(name)) depth.unseen += step;
         if (CELL.test(name)) depth.cell += step;
-        if (name === 'pre') depth.pre += step;
+        if (name === 'pre' || name === 'sup') depth[name] += step;
         const wanted = PARAGRAPH.test(name) ? 2 : LINE.test(name) || name === 'tr' ? 1 : 0;
         if (wanted > 0 && depth.cell > 0 && name !== 'tr') write(' ');
         else breaks = Math.max(breaks, wanted);
@@ -36,7 +37,8 @@ export function readHtml(html: string): string {
         ontext(text) {
             if (depth.unseen > 0 || (breaks > 0 && !text.trim())) return;
             // NULs stand for the spaces of preformatted text, until the others have been collapsed.
-            write(depth.pre > 0 ? text.replaceAll(' ', '\0') : text.replace(/[ \t\r\n]+/g, ' '));
+            const spaced = depth.pre > 0 ? text.replaceAll(' ', '\0') : text.replace(/[ \t\r\n]+/g, ' ');
+            write(depth.sup > 0 ? raised(spaced) : spaced);
         },
     }).end(html);
     return pieces.join('').replace(/ +/g, ' ').replace(/^ | $/gm, '').replaceAll('\0', ' ');

@@ -7,7 +7,7 @@ const FIGURES = ['diagramData', 'chart'];
 
 export function readOffice(bytes: Uint8Array): string {
     const office = new OfficePackage(bytes);
-    const [main = ''] = office.linked('', ['officeDocument']);
+    const { main } = office;
     if (main.startsWith('word/')) return readWord(office, main);
     if (main.startsWith('xl/')) return readWorkbook(office, main);
     if (main.startsWith('ppt/')) return readSlides(office, main);
@@ -18,7 +18,7 @@ export function readOffice(bytes: Uint8Array): string {
 function readWord(office: OfficePackage, main: string): string {
     return sections([
         linkedText(office, main, ['header', 'footer']),
-        partText(office.xml(main)),
+        partText(office, main),
         linkedText(office, main, FIGURES),
         linkedText(office, main, ['footnotes', 'endnotes'], 'Notes'),
         linkedText(office, main, ['comments'], 'Comments'),
@@ -28,7 +28,7 @@ function readWord(office: OfficePackage, main: string): string {
 function readSlides(office: OfficePackage, main: string): string {
     const slides = office.listed(main, 'sldId').map(({ path }, at) => {
         const text = sections([
-            partText(office.xml(path)),
+            partText(office, path),
             linkedText(office, path, FIGURES),
             linkedText(office, path, ['notesSlide'], 'Speaker notes'),
             linkedText(office, path, ['comments'], 'Comments'),

@@ -2,8 +2,10 @@ import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import type { getDocumentProxy } from 'unpdf';
 import { type ExtractedText, refuseTooMuchText, Unreadable } from '@/documents/extraction';
+import { raised } from '@/documents/formats/superscripts';
 
 type Page = Awaited<ReturnType<Awaited<ReturnType<typeof getDocumentProxy>>['getPage']>>;
+type TextItem = Extract<Awaited<ReturnType<Page['getTextContent']>>['items'][number], { str: string }>;
 
 interface Annotation {
     subtype: string;
@@ -15,6 +17,7 @@ interface Annotation {
 
 /** A scanner's stamp or a page number is all the text that a scanned page has. */
 const STAMP_CHARS = 40;
+const SUPERSCRIPT_CHARS = 12;
 /** A name that is hyphenated over two lines would get past the scanner. */
 const BROKEN_WORD = /(?<=\p{L}\p{Ll})[-\u00ad\u2010]\n(?=\p{Ll})/gu;
 
@@ -55,9 +58,32 @@ export async function readPdf(bytes: Buffer): Promise<ExtractedText> {
 
 async function pageText(page: Page): Promise<string> {
     const { items } = await page.getTextContent();
-    const body = items.map((item) => ('str' in item ? item.str + (item.hasEOL ? '\n' : '') : '')).join('');
+    const body = bodyText(items.filter((item) => 'str' in item));
     const annotations: Annotation[] = await page.getAnnotations();
     return [body.replace(BROKEN_WORD, ''), ...annotations.map(annotationText).filter(Boolean)].join('\n').trim();
+}
+
+/** Only text that touches its neighbour counts as a superscript: a form's answers can sit above their labels too. */
+function bodyText(items: readonly TextItem[]): string {
+    let base: TextItem | undefined;
+    const pieces = items.map((item, at) => {
+        const next = items[at + 1];
+        const isOpenEnded = !item.hasEOL && /[^\s:]$/.test(item.str);
+        const isRaised =
+            isRaisedBeside(item, base) || (isOpenEnded && /^\w/.test(next?.str ?? '') && isRaisedBeside(item, next));
+        if (!isOpenEnded) base = undefined;
+        else if (!isRaised) base = item;
+        return (isRaised ? raised(item.str) : item.str) + (item.hasEOL ? '\n' : '');
+    });
+    return pieces.join('');
+}
+
+/** A superscript is short, a little smaller than its line and a little above it. What follows a drop cap is smaller still. */
+function isRaisedBeside({ str, height, transform }: TextItem, line: TextItem | undefined): boolean {
+    if (!line || str.length > SUPERSCRIPT_CHARS || transform[1] !== 0) return false;
+    const size = height / line.height;
+    const rise = (transform[5] - line.transform[5]) / line.height;
+    return size > 0.5 && size < 0.9 && rise > 0.2 && rise < 0.6;
 }
 
 /** What was typed into a form, and comments. */

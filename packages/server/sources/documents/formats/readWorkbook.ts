@@ -2,19 +2,23 @@ import { refuseTooMuchText } from '@/documents/extraction';
 import { type CellFormatter, cellFormatter } from '@/documents/formats/cellFormats';
 import type { OfficePackage } from '@/documents/formats/officePackage';
 import { linkedText, sections } from '@/documents/formats/partText';
+import { RunStyle } from '@/documents/formats/runStyle';
 import { rowText } from '@/documents/formats/textLayout';
 import { type Attributes, elementsOf, walkXml } from '@/documents/walkXml';
 
 interface Workbook {
     strings: string[];
     format: CellFormatter;
+    style: RunStyle;
 }
 
 /** Every sheet, a row to a line, with its page header, text boxes and comments. */
 export function readWorkbook(office: OfficePackage, main: string): string {
     const part = (type: string): string | undefined => office.linked(main, [type]).map((path) => office.xml(path))[0];
     const date1904 = ['1', 'true'].includes(elementsOf(office.xml(main), 'workbookPr')[0]?.date1904 ?? '');
-    const workbook = { strings: sharedStrings(part('sharedStrings')), format: cellFormatter(part('styles'), date1904) };
+    const style = new RunStyle(office);
+    const strings = sharedStrings(style, part('sharedStrings'));
+    const workbook = { strings, format: cellFormatter(part('styles'), date1904), style };
     const sheets = office.listed(main, 'sheet').map(({ path, attributes }) => {
         const text = sections([
             sheetText(office.xml(path), workbook),
@@ -26,13 +30,17 @@ export function readWorkbook(office: OfficePackage, main: string): string {
     return sections(sheets);
 }
 
-function sharedStrings(xml = '<sst/>'): string[] {
+function sharedStrings(style: RunStyle, xml = '<sst/>'): string[] {
     const strings: string[] = [];
     walkXml(xml, {
         skip: ['rPh'],
-        open: (name) => name === 'si' && strings.push(''),
+        open(name, attributes) {
+            style.open(name, attributes);
+            if (name === 'si') strings.push('');
+        },
         close(name, text) {
-            if (name === 't') strings[strings.length - 1] += unescaped(text);
+            if (name === 't') strings[strings.length - 1] += style.apply(unescaped(text));
+            style.close(name);
         },
     });
     return strings;
@@ -47,6 +55,7 @@ function sheetText(xml: string, workbook: Workbook): string {
     walkXml(xml, {
         skip: ['rPh', 'extLst'],
         open(name, attributes) {
+            workbook.style.open(name, attributes);
             if (name === 'row') [cells, column] = [[], -1];
             if (name === 'c') [cell, column] = [attributes, columnOf(attributes.r) ?? column + 1];
         },
@@ -54,7 +63,8 @@ function sheetText(xml: string, workbook: Workbook): string {
             // The formula stands in only where no result was saved after it.
             if (name === 'f' && text) cells[column] = `=${text}`;
             if (name === 'v' && (text || cell.t === 'str')) cells[column] = valueText(text, cell, workbook);
-            if (name === 't') cells[column] = (cells[column] ?? '') + unescaped(text);
+            if (name === 't') cells[column] = (cells[column] ?? '') + workbook.style.apply(unescaped(text));
+            workbook.style.close(name);
             if (/^(odd|even|first)(Header|Footer)$/.test(name)) lines.unshift(withoutCodes(text));
             if (name !== 'row' || cells.length === 0) return;
             const line = rowText(Array.from(cells, (value) => value?.trim() ?? ''));

@@ -5,6 +5,8 @@ import type { Endpoint, FinishReason, ProviderEvent, Usage } from '@/providers/p
 export interface Reply {
     /** Not yet handed on. */
     events: ProviderEvent[];
+    /** The tool calls begun, with the index that the provider gave each. */
+    toolCalls: { place: number; id?: string }[];
     reason?: FinishReason;
     usage?: Usage;
     /** Set at the end marker, after which nothing is read. */
@@ -13,6 +15,8 @@ export interface Reply {
 
 /** One wire format. Transport, event framing and errors are shared. */
 export interface Adapter<Chunk = never> {
+    /** Why the format can't take this request, in words for the caller. */
+    objection?(request: ModelRequest): string | undefined;
     call(endpoint: Endpoint, request: ModelRequest): { url: URL; headers: Record<string, string>; body: unknown };
     /** Takes the JSON of one event, which need not have the shape that it should. */
     read(chunk: Chunk, reply: Reply): void;

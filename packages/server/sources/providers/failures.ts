@@ -1,13 +1,16 @@
 import type { IncomingHttpHeaders } from 'node:http';
-import { ProviderError } from '@/providers/provider';
+import { ContextExceeded, ProviderError } from '@/providers/provider';
+
+const TOO_LONG = "the request is too long for the model; lower the model's context size";
 
 // A provider's error can quote the prompt or the key. It is matched against these, and never passed on.
 const PERMANENT_CAUSES: [sign: RegExp, cause: string][] = [
     [/insufficient_quota|credit balance is too low/, 'the account is out of credit'],
-    [
-        /context_length_exceeded|exceed_context_size|maximum context length|prompt is too long|exceeds the maximum number of tokens/,
-        "the request is too long for the model; lower the model's context size",
-    ],
+    [/context_length_exceeded/, TOO_LONG], // OpenAI
+    [/prompt is too long|exceed context limit/, TOO_LONG], // Anthropic
+    [/exceeds the maximum number of tokens/, TOO_LONG], // Gemini
+    [/maximum context length|context length is only|longer than the maximum model length/, TOO_LONG], // vLLM
+    [/exceed_context_size|exceeds the available context size/, TOO_LONG], // llama.cpp
     [/API_KEY_INVALID|invalid_api_key|authentication_error/, 'the key was refused'],
     [/"content_filter"|ResponsibleAIPolicyViolation/, "the provider's content filter refused the request"],
     [/model_not_found|DeploymentNotFound/, "the provider doesn't know this model"],
@@ -40,6 +43,10 @@ function permanentCause(body: string): string | undefined {
     return PERMANENT_CAUSES.find(([sign]) => sign.test(body))?.[1];
 }
 
+function failureKind(cause: string | undefined): typeof ProviderError {
+    return cause === TOO_LONG ? ContextExceeded : ProviderError;
+}
+
 function retryAfterMs(headers: IncomingHttpHeaders, body: string): number | undefined {
     const retryAfter = String(headers['retry-after']);
     const wait = [
@@ -56,7 +63,7 @@ export function statusFailure(status: number, headers: IncomingHttpHeaders, body
     const cause = status >= 300 && status < 400 ? "redirects aren't followed" : (permanent ?? STATUS_CAUSES[status]);
     const advice = headers['x-should-retry'];
     const passing = !permanent && (status >= 500 || [408, 409, 429].includes(status));
-    return new ProviderError(
+    return new (failureKind(cause))(
         `The provider answered ${status}${cause ? `: ${cause}` : ''}`,
         advice === 'true' || (passing && advice !== 'false'),
         retryAfterMs(headers, body),
@@ -67,7 +74,7 @@ export function statusFailure(status: number, headers: IncomingHttpHeaders, body
 export function streamFailure(body: string): ProviderError {
     const permanent = permanentCause(body);
     const cause = permanent ?? (body.includes('overloaded') ? STATUS_CAUSES[529] : undefined);
-    return new ProviderError(
+    return new (failureKind(cause))(
         `The provider reported an error in mid-reply${cause ? `: ${cause}` : ''}`,
         !permanent && !PERMANENT_TYPES.test(body),
         retryAfterMs({}, body),

@@ -40,3 +40,6 @@ export class ProviderError extends Error {
         super(message);
     }
 }
+
+/** The provider refused the request as too long for the model's context. */
+export class ContextExceeded extends ProviderError {}

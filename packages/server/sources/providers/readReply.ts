@@ -9,7 +9,7 @@ const MAX_STRAY_CHARS = 16_000;
 
 /** Turns a response's bytes into events. What came before a failure is yielded before it is thrown. */
 export async function* readReply(adapter: Adapter, body: AsyncIterable<Uint8Array>): AsyncGenerator<ProviderEvent[]> {
-    const reply: Reply = { events: [], ended: false };
+    const reply: Reply = { events: [], toolCalls: [], ended: false };
     let failure: ProviderError | undefined;
     let isEventStream = false;
     // Lines outside the framing: Gemini and older llama.cpp report errors there.

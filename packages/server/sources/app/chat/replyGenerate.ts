@@ -3,15 +3,16 @@ import { MODEL_UNAVAILABLE } from '@gateway/contract';
 import type { Policy } from '@gateway/guard';
 import type { SQL } from 'drizzle-orm';
 import { type AuditEntry, auditCommit } from '@/app/audit/auditWrites';
+import { apiTooLongFor, tooLongFor } from '@/app/chat/contextWindow';
 import type { Actor } from '@/app/identity/actor';
 import { modelForbidden } from '@/app/models/modelChosen';
 import { modelEndpoint } from '@/app/models/modelEndpoint';
 import { modelsAllowed, type StoredModel } from '@/app/models/modelsAllowed';
 import { policyCurrent } from '@/app/policy/policyCurrent';
 import { type Clearance, type DraftRequest, requestClear } from '@/app/policy/requestClear';
-import { GatewayError } from '@/gatewayError';
-import { ProviderError, type ProviderEvent } from '@/providers/provider';
-import { streamCompletion } from '@/providers/streamCompletion';
+import { badInput, GatewayError } from '@/gatewayError';
+import { ContextExceeded, ProviderError, type ProviderEvent } from '@/providers/provider';
+import { ADAPTERS, streamCompletion } from '@/providers/streamCompletion';
 import type { Services } from '@/services';
 
 const RETRY_PAUSE_MS = 250;
@@ -59,6 +60,11 @@ export async function replyGenerate(services: Services, front: Front): Promise<F
                 break;
             }
             const clearance = requestClear(draft, policy);
+            const objection = ADAPTERS[model.protocol].objection?.(clearance.request);
+            if (objection) {
+                if (calls === 0) refusal = badInput(objection);
+                break;
+            }
             signal.throwIfAborted();
             const entries: AuditEntry[] =
                 calls++ === 0 ? front.audit : [{ type: 'retry', channel, findingCounts, action }];
@@ -77,12 +83,7 @@ export async function replyGenerate(services: Services, front: Front): Promise<F
                 await auditCommit(services, actor, [
                     { type: 'model_error', modelId: model.id, channel, detail: error.message },
                 ]);
-                refusal = new GatewayError(
-                    error.retryable ? 503 : 502,
-                    MODEL_UNAVAILABLE.code,
-                    MODEL_UNAVAILABLE.message,
-                    error.retryable ? { retryAfterSeconds: 5 } : {},
-                );
+                refusal = refusalFor(error, model, channel);
                 if (!front.canBeginAgain()) throw refusal;
                 const pauseMs = error.retryAfterMs ?? RETRY_PAUSE_MS;
                 if (!error.retryable || attempt === 2 || pauseMs > LONGEST_RETRY_PAUSE_MS) break;
@@ -91,6 +92,14 @@ export async function replyGenerate(services: Services, front: Front): Promise<F
         }
     }
     throw refusal;
+}
+
+function refusalFor(error: ProviderError, model: StoredModel, channel: AuditEntry['channel']): GatewayError {
+    if (error instanceof ContextExceeded) return channel === 'api' ? apiTooLongFor(model) : tooLongFor(model);
+    const { code, message } = MODEL_UNAVAILABLE;
+    return error.retryable
+        ? new GatewayError(503, code, message, { retryAfterSeconds: 5 })
+        : new GatewayError(502, code, message);
 }
 
 async function relay(stream: AsyncIterable<ProviderEvent[]>, front: Front): Promise<Finish> {

@@ -27,6 +27,12 @@ const FINISH_REASONS = new Map<string, FinishReason>([
 ]);
 
 export const anthropicAdapter: Adapter<Chunk> = {
+    // Leaving such a sequence out would let the reply run past it.
+    objection: ({ stop }) =>
+        stop?.some((sequence) => !sequence.trim())
+            ? "Anthropic-format models can't stop at white space alone; change stop, or choose another model"
+            : undefined,
+
     call({ baseUrl, upstreamModel, apiKey }, { messages, sampling, stop }) {
         const { system, turns } = alternatingTurns(messages);
         return {

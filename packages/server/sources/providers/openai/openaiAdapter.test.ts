@@ -17,6 +17,20 @@ test.each<[string, Outcome]>([
             ],
         },
     ],
+    [
+        'toolsOneIndex',
+        {
+            text: '',
+            finish: { reason: 'tool_calls' },
+            toolCalls: [
+                { type: 'toolCall', index: 0, id: 'call_a', name: 'send', arguments: '{"to":' },
+                { type: 'toolCall', index: 0, id: 'call_a', arguments: '"a"}' },
+                { type: 'toolCall', index: 1, id: 'call_b', name: 'send', arguments: '{"to":' },
+                { type: 'toolCall', index: 1, arguments: '"b"}' },
+                { type: 'toolCall', index: 2, id: 'call_c', name: 'log', arguments: '{}' },
+            ],
+        },
+    ],
     ['refusal', { text: "I can't help with that.", finish: { reason: 'stop' } }],
     ['azureFiltered', { text: 'Once', finish: { reason: 'content_filter' } }],
     ['vllmReasoning', { text: 'Four.', finish: { reason: 'length' } }],
@@ -100,4 +114,26 @@ test('passes on tools, their results and a JSON schema', () => {
             json_schema: { name: 'reply', schema: { type: 'array' }, strict: true },
         },
     });
+});
+
+test('joins neighbouring messages of one role, but not tool calls or results', () => {
+    const toolCalls = ['a', 'b'].map((id) => ({ id, name: 'send', arguments: '{}' }));
+    const messages = [
+        { role: 'system', text: 'Be brief' },
+        { role: 'system', text: 'Be kind' },
+        { role: 'user', text: 'One' },
+        { role: 'user', text: 'Two' },
+        { role: 'assistant', text: 'Well' },
+        { role: 'assistant', text: 'Sending', toolCalls },
+        { role: 'tool', text: 'sent', toolCallId: 'a' },
+        { role: 'tool', text: 'lost', toolCallId: 'b' },
+    ].map(Object.freeze);
+    expect(openaiAdapter.call(endpoint, { messages, sampling: {} }).body.messages).toMatchObject([
+        { role: 'system', content: 'Be brief\n\nBe kind' },
+        { role: 'user', content: 'One\n\nTwo' },
+        { role: 'assistant', content: 'Well' },
+        { role: 'assistant', content: 'Sending', tool_calls: [{ id: 'a' }, { id: 'b' }] },
+        { role: 'tool', content: 'sent', tool_call_id: 'a' },
+        { role: 'tool', content: 'lost', tool_call_id: 'b' },
+    ]);
 });

@@ -4,15 +4,19 @@ import { expect, onTestFinished, test } from 'vitest';
 import { ApiClient } from '../apiClient';
 import { DemoDriver } from '../demoDriver';
 import { spawnGateway } from '../gatewayProcess';
+import { asPlainRole } from '../plainRole';
 import { RecordingProvider } from '../recordingProvider';
 import { createTestDatabase } from '../testDatabase';
 import { FIXTURE_KEY, FIXTURE_USER, fixturePath, postgresProgram, readEverything } from './fixture';
 
 const formats = readdirSync(fixturePath('.')).flatMap((name) => name.match(/^(.+)\.dump$/)?.[1] ?? []);
 
+/** The steps in docs/operations.md. */
 async function restore(dump: Buffer) {
-    const url = await createTestDatabase(process.env.TEST_DATABASE_URL);
-    execFileSync(postgresProgram('pg_restore'), ['--no-owner', `--dbname=${url}`], { input: dump });
+    const url = await asPlainRole(await createTestDatabase(process.env.TEST_DATABASE_URL));
+    execFileSync(postgresProgram('pg_restore'), ['--no-owner', '--no-acl', '--no-comments', `--dbname=${url}`], {
+        input: dump,
+    });
     return url;
 }
 

@@ -76,8 +76,9 @@ test('going offline fails the reply, and Retry completes it', async ({ app, page
     await expect(chat.reply).toContainText('The first half');
 
     await context.setOffline(true);
+    // Sooner than the app gives up on a silent stream, which would end in the same state.
+    await expect(chat.reply).toContainText(/Reply failed.*Retry/, { timeout: 15_000 });
     await expect(page.getByText("Offline – messages can't be sent")).toBeVisible();
-    await expect(chat.reply).toContainText(/Reply failed.*Retry/);
     await expect(chat.composer).not.toBeEditable();
     await app.expectAccessible();
 

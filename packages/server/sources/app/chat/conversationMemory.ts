@@ -1,7 +1,7 @@
 import { literalPlaceholders, type Policy } from '@gateway/guard';
 import { and, eq, inArray, lt } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
-import { messageOutgoing } from '@/app/chat/promptWording';
+import { messageOutgoing, NO_TEXT } from '@/app/chat/promptWording';
 import { replyRescan } from '@/app/chat/replyScan';
 import type { Turn } from '@/app/chat/turnRun';
 import { messagesOpen } from '@/app/messages/messagesOpen';
@@ -56,6 +56,7 @@ export class ConversationMemory {
     }
 
     private clear(message: OpenMessage, policy: Policy): Outgoing {
+        if (message.parts.every(({ text }) => text.trim() === '')) return NO_TEXT;
         const saved = new Set(message.parts.flatMap(({ marks }) => marks.map(({ placeholder }) => placeholder)));
         const parts = message.parts.map((part) => this.screening.book.assign(this.screening.rejudge(part, policy)));
         for (const value of vaultValuesOf(parts, message.createdAt)) {

@@ -48,10 +48,10 @@ test('refuses a stop at white space for an Anthropic model, which Auto passes ov
     expect(gateway.provider.calls.map(({ body }) => [body.model, body.stop])).toEqual([['recorded', ['\n']]]);
 });
 
-test('sends a prompt that got no reply and the next one as one message', async () => {
+test('keeps the roles alternating after a prompt that got no reply', async () => {
     gateway.provider.script = () => ({ status: 400 });
     const { conversationId } = await user.chat('first');
     gateway.provider.reset();
     await user.chat('second', { conversationId });
-    expect(lastSent()).toEqual(['first\n\nsecond']);
+    expect(lastSent()).toEqual(['first', '(No text.)', 'second']);
 });

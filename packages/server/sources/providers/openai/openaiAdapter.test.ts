@@ -115,25 +115,3 @@ test('passes on tools, their results and a JSON schema', () => {
         },
     });
 });
-
-test('joins neighbouring messages of one role, but not tool calls or results', () => {
-    const toolCalls = ['a', 'b'].map((id) => ({ id, name: 'send', arguments: '{}' }));
-    const messages = [
-        { role: 'system', text: 'Be brief' },
-        { role: 'system', text: 'Be kind' },
-        { role: 'user', text: 'One' },
-        { role: 'user', text: 'Two' },
-        { role: 'assistant', text: 'Well' },
-        { role: 'assistant', text: 'Sending', toolCalls },
-        { role: 'tool', text: 'sent', toolCallId: 'a' },
-        { role: 'tool', text: 'lost', toolCallId: 'b' },
-    ].map(Object.freeze);
-    expect(openaiAdapter.call(endpoint, { messages, sampling: {} }).body.messages).toMatchObject([
-        { role: 'system', content: 'Be brief\n\nBe kind' },
-        { role: 'user', content: 'One\n\nTwo' },
-        { role: 'assistant', content: 'Well' },
-        { role: 'assistant', content: 'Sending', tool_calls: [{ id: 'a' }, { id: 'b' }] },
-        { role: 'tool', content: 'sent', tool_call_id: 'a' },
-        { role: 'tool', content: 'lost', tool_call_id: 'b' },
-    ]);
-});

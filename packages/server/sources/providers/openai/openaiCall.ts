@@ -6,21 +6,6 @@ const OPENAI_HOST = /(^|\.)api\.openai\.com$/;
 const AZURE_HOST =
     /\.((openai|cognitiveservices|services\.ai)\.azure\.(com|us|cn)|api\.cognitive\.microsoft\.com|azure-api\.net)$/;
 
-function isPlain({ role, toolCalls }: ModelMessage): boolean {
-    return role !== 'tool' && !toolCalls?.length;
-}
-
-/** Chat templates such as Mistral's and Gemma's refuse two messages in a row from one role. */
-function joinNeighbours(messages: readonly ModelMessage[]): ModelMessage[] {
-    const joined: ModelMessage[] = [];
-    for (const message of messages) {
-        const last = joined.at(-1);
-        if (last?.role === message.role && isPlain(last) && isPlain(message)) last.text += `\n\n${message.text}`;
-        else joined.push({ ...message });
-    }
-    return joined;
-}
-
 function wireMessage({ role, text, toolCalls, toolCallId }: ModelMessage): object {
     if (!toolCalls?.length) return { role, content: text, tool_call_id: toolCallId };
     const calls = toolCalls.map(({ id, name, arguments: json }) => ({
@@ -69,7 +54,7 @@ export function openaiCall(
         headers: apiKey ? (isAzure ? { 'api-key': apiKey } : { authorization: `Bearer ${apiKey}` }) : {},
         body: {
             model: upstreamModel,
-            messages: joinNeighbours(request.messages).map(wireMessage),
+            messages: request.messages.map(wireMessage),
             stream: true,
             stream_options: { include_usage: true },
             // Some other servers refuse a field that they don't know.

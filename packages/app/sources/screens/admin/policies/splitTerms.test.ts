@@ -11,6 +11,10 @@ test.each([
     ['spreadsheet cells', 'Osprey\tBlue bird\n\t\nKite\t', 'lines'],
     ['a quoted column', '"Osprey"\n"Blue\nbird"\n"Kite"', 'lines'],
     ['quoted cells', '"Osprey", "Blue bird", "Kite"', 'commas'],
+    ['bullets', '• Osprey\n\uF0B7\tBlue bird\n  - Kite', 'lines'],
+    ['numbers', '1. Osprey\n2.\tBlue bird\n(c) Kite', 'lines'],
+    ['curly and single quotes', "“Osprey”, 'Blue bird', « Kite »", 'commas'],
+    ['a full line and a short one', 'Osprey, Blue bird, Kite\nkite', 'commas'],
     ['repeats in another case', 'Osprey\nOSPREY\nBlue bird\nKite\nkite', 'lines'],
 ])('%s give the same terms', (_name, pasted, separator) => {
     expect(splitTerms(pasted, NONE)).toMatchObject({
@@ -26,6 +30,10 @@ test.each(['Acme, Inc.\nKite', '"Acme, Inc.",Kite', 'Acme, Inc.; Kite', 'Acme, I
         expect(splitTerms(pasted, NONE).terms).toEqual(['Acme, Inc.', 'Kite']);
     },
 );
+
+test.each(['3.5 Turbo', '-fast', 'J. Crew', '7 Up', "'t Hooft", 'C++'])('%j keeps its signs', (term) => {
+    expect(splitTerms(term, NONE).terms).toEqual([term]);
+});
 
 test('the guess can be overruled', () => {
     expect(splitTerms('Acme, Inc.', NONE)).toMatchObject({ terms: ['Acme', 'Inc.'], choices: ['lines', 'commas'] });

@@ -5,6 +5,11 @@ import Papa from 'papaparse';
 const DELIMITERS = { lines: '\t', commas: ',', semicolons: ';' } as const;
 export type Separator = keyof typeof DELIMITERS;
 
+/** A bullet or number at the start of a line, as word processors and Markdown write them. */
+const LIST_MARKER = /^[ \t]*(?:[•◦▪‣·\uF0A7\uF0B7][ \t]*|(?:[-–—*+]|\(?\d{1,3}[.)]|\(?[a-z]\))[ \t]+|[a-z]\.\t)/gimu;
+/** The quotes that CSV doesn't know. */
+const QUOTED = /^['‘“„«`] ?(.+?) ?['’”“»`]$/;
+
 const termSchema = labelSchema(LIMITS.termChars);
 
 export interface Split {
@@ -31,13 +36,13 @@ function readRows(text: string, separator: Separator): { rows: string[][]; hasSt
     return { rows: Papa.parse<string[]>(text, { ...options, fastMode: true }).data, hasStrayQuote: true };
 }
 
-/** A mark separates if most rows have it; in a few rows, or between tabs, it is part of a term such as "Acme, Inc.". */
+/** A mark separates if most rows have it, or a few have many; in a few rows, or between tabs, it is part of a term such as "Acme, Inc.". */
 function guessSeparator(text: string): Separator {
     if (text.includes('\t')) return 'lines';
     const separates = (separator: Separator): boolean => {
         const { rows, hasStrayQuote } = readRows(text, separator);
         if (hasStrayQuote && !readRows(text, 'lines').hasStrayQuote) return false;
-        return rows.filter((row) => row.length > 1).length > rows.length / 2;
+        return rows.filter((row) => row.length > 1).length > rows.length / 2 || rows.flat().length >= 2 * rows.length;
     };
     return (
         (['semicolons', 'commas'] as const).find((mark) => text.includes(DELIMITERS[mark]) && separates(mark)) ??
@@ -48,7 +53,10 @@ function guessSeparator(text: string): Separator {
 /** Reads a typed or pasted list. `listed` holds the keys of the terms that are already there. */
 export function splitTerms(pasted: string, listed: ReadonlySet<string>, chosen?: Separator): Split {
     // People type a space before a quoted cell, which CSV doesn't allow for.
-    const text = pasted.replace(/\r\n?/g, '\n').replace(/(^|[,;\t]) +"/gm, '$1"');
+    const text = pasted
+        .replace(/\r\n?/g, '\n')
+        .replace(LIST_MARKER, '')
+        .replace(/(^|[,;\t]) +"/gm, '$1"');
     const choices: Separator[] = [
         'lines',
         ...(['commas', 'semicolons'] as const).filter((mark) => text.includes(DELIMITERS[mark])),
@@ -57,7 +65,7 @@ export function splitTerms(pasted: string, listed: ReadonlySet<string>, chosen?:
     const { rows, hasStrayQuote } = readRows(text, separator);
     const cells = rows
         .flatMap((row) => row.flatMap((cell) => cell.split('\t')))
-        .map((cell) => cell.replace(/\s+/g, ' ').trim())
+        .map((cell) => cell.replace(/\s+/g, ' ').trim().replace(QUOTED, '$1'))
         .filter(Boolean);
 
     const fresh = new Map<string, string>();

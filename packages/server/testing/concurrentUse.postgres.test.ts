@@ -96,6 +96,12 @@ test('whatever people do at once to the same things, on two instances, is served
             removeAssistant: () => remove(user, 'assistants'),
             connect: () => create(admin, 'connections', { type: 'local', name: `Folder ${n}`, settings }),
             sync: () => admin.attempt('POST', `/connections/${one(made.connections)}/sync`),
+            remap: () =>
+                admin.attempt('PUT', `/connections/${one(made.connections)}/settings`, {
+                    type: 'local',
+                    name: 'Folder',
+                    settings,
+                }),
             disconnect: () => remove(admin, 'connections'),
             addModel: () =>
                 create(admin, 'models', {

@@ -43,7 +43,23 @@ describe('words that only look like names', () =>
         «PERSON Hargreaves» discharge letter.docx
         «PERSON Sparrow» is late today
         «PERSON Okafor»'s score was 9, and the «PERSON Okafor» chart is ready
+        When is the «PERSON Kowalski» procedure scheduled?
+        «PERSON Okafor»'s sign language interpreter is late
         «PERSON Anna»'s sign off is needed`,
+    ));
+
+describe('labels', () =>
+    testMarked(
+        (text) => detect(text, tagger),
+        `
+        MRN^1: «RECORD_ID 5528134», passport number³: «GOV_ID 533401872»
+        Bed,DOB^a⏎3,«BIRTH_DATE 14/03/1987»
+        A# «GOV_ID 123456789»
+        A #336699 background, with nss-3.79.0-11
+        Help me diagnose: the build fails on Windows
+        Diagnose: why does the build fail?
+        function report(diagnostic: ts.Diagnostic)
+        | NAME | READY | AGE |⏎| nginx | 1/1 | 3d |⏎| kube-system | 1/1 | 9d |`,
     ));
 
 describe('scripts without case, with the model', () =>
@@ -54,6 +70,8 @@ describe('scripts without case, with the model', () =>
         «PERSON 山田太郎»
         请联系 «PERSON John Smith» 处理这个问题
         谢谢
+        ユーザー様とメーカーさんに連絡してください
+        请查询客户余额
         안녕하세요
         함수 추출
         شكرا جزيلا`,

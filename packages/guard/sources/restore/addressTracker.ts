@@ -73,8 +73,6 @@ export class AddressTracker {
         if (this.kind === 'quoted') return false;
         if (this.kind === 'bare')
             return ENDS_BARE.test(char) || this.opensDestination(char) || (this.isTableRow && char === '|');
-        // `handlers["send"]("…")` is a call, and as a link it would lead to no host.
-        if (this.head === '' && /["'`]/.test(char)) return true;
         if (this.previous !== '\\' && char === '(') this.depth++;
         if (this.previous !== '\\' && char === ')') this.depth--;
         const isInAngles = this.head.startsWith('<') && this.previous !== '>';
@@ -107,9 +105,9 @@ export class AddressTracker {
     private opensAttribute(char: string): boolean {
         const { tag } = this;
         const opensTag = this.previous === '<' && /[a-z]/i.test(char);
-        // `i<n;` is a comparison.
-        const isNoName = this.isInTagName && !/[\w\s/-]/.test(char);
-        this.isInTagName = opensTag || (this.isInTagName && /[\w-]/.test(char));
+        // `i<n;` and `a<b:` are comparisons, and `<svg:image` is a tag.
+        const isNoName = this.isInTagName && !(/[:.]/.test(this.previous) ? /\w/ : /[\w\s/:.-]/).test(char);
+        this.isInTagName = (opensTag && tag === undefined) || (this.isInTagName && /[\w:.-]/.test(char));
         if (opensTag) this.tag = char;
         else if (tag === undefined || char === '>' || isNoName) this.tag = undefined;
         else if (/\s/.test(char)) this.tag = `${tag.trimEnd()} `;

@@ -77,7 +77,7 @@ describe('a reply', () => {
         ],
         ['for (; i<n; i++) data = "[PERSON_1]";', 'for (; i<n; i++) data = "Jane Roe";'],
         ['if a<b:\n    action = "[PERSON_1]"', 'if a<b:\n    action = "Jane Roe"'],
-        ['handlers["send"]("[EMAIL_1]")', 'handlers["send"]("jr@clinic.example")'],
+        unchanged('<img alt="a<b" src="h? [PERSON_1]"> <svg:image href="//h/[PERSON_1]"> ![x]("/../?q=[PERSON_1])'),
         unchanged('[x]("https://h.example/[PERSON_1]") <img/src="[PERSON_1]"> <my-link href="[PERSON_1]">'),
         unchanged('Cut off at [PERSON_1'),
         unchanged('[a]: <https://h.example/?q= [PERSON_1]>\n[b]: &#104;ttps&#58;[PERSON_1]'),

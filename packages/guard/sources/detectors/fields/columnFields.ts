@@ -18,7 +18,7 @@ export const PLAIN_NAME_COLUMN = column(
     NAME,
 );
 export const ABOUT_PEOPLE =
-    /^\W*employee ?[\t|;,]|(?<![a-z])(?:age|dob|birth|gender|sex|salary|ssn|mrn|nhs|job title|diagnosis|surname|vorname|prénom|apellidos?)(?![a-z])/i;
+    /^\W*employee ?[\t|;,]|(?<![a-z])(?:age(?<!(?:ready|restarts|namespace|roles|ports?)\b.{1,200})|dob|birth|gender|sex|salary|ssn|mrn|nhs|job title|diagnosis|surname|vorname|prénom|apellidos?)(?![a-z])/i;
 
 /** Labels that settle what a cell is, though in running text they would prove little. */
 export const COLUMN_FIELDS: readonly Field[] = [

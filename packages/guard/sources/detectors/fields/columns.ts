@@ -2,7 +2,7 @@ import type { Detection } from '../../detection';
 import type { Span } from '../../normalise/view';
 import { finding, matchAt, type Rule } from '../rule';
 import { ABOUT_PEOPLE, PLAIN_NAME_COLUMN } from './columnFields';
-import { type Field, NUMBER } from './field';
+import { type Field, FOOTNOTE_MARK, NUMBER } from './field';
 
 export const IN_COLUMN = 'In a column labelled as';
 
@@ -32,7 +32,7 @@ const LONGEST_HEADING = 40;
 /** In CSV, a pasted spreadsheet or a Markdown table, a heading labels every cell below it. */
 export function columns(fields: readonly Field[]): Rule {
     const headings = [...fields, PLAIN_NAME_COLUMN].map((field) => {
-        const source = `^(?:[a-z]{2,12}(?:'s)?[ _.-]){0,${field.type === 'PERSON' ? 0 : 1}}${field.label}(?:[ _.-]?${NUMBER})?\\.?$`;
+        const source = `^(?:[a-z]{2,12}(?:'s)?[ _.-]){0,${field.type === 'PERSON' ? 0 : 1}}${field.label}(?:[ _.-]?${NUMBER})?\\.?${FOOTNOTE_MARK}?$`;
         return { field, heading: new RegExp(source, 'i') };
     });
     const fieldOf = (cell: string): Field | undefined =>

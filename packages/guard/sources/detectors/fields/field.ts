@@ -38,3 +38,6 @@ const NOT_AN_IDENTIFIER = regex(
 export function isIdentifier(value: string): boolean {
     return value.length >= 4 && digitsOf(value).length >= (value.length > 7 ? 3 : 4) && !NOT_AN_IDENTIFIER.test(value);
 }
+
+/** After a label, as in `MRN^1` and `MRN¹`. */
+export const FOOTNOTE_MARK = String.raw`(?:\^\w{1,2}|[¹²³⁰⁴-⁹]{1,2})`;

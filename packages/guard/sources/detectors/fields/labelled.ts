@@ -1,11 +1,11 @@
 import { finding, matchAt, type Rule, regex, spanOf } from '../rule';
-import type { Field } from './field';
+import { type Field, FOOTNOTE_MARK } from './field';
 
 const SIGNS = String.raw`[\s"':=#.,*|>()\[\]°º\x60—-]`;
 const FILLER = `(?:numbers?|nummer|numéro|número|num|no|nr|n|id|code|card|policy|is|was|are|reads|on file|on|the|of|ist|lautet|am|est|le|es|el|il|em|op)`;
 /** What can stand between a label and its value: `SSN: `, `_no": "`, ` for Jane Roe is `, ` in Leeds on `. */
 const LINK = regex('iy')`
-    (?: (?:number|id))?(?: (?:for|of|in|at|à|en) [a-zà-ž .,'-]{1,40}? (?:is|was|on|am|le|el)\b| \([^()\n\d]{1,20}\))?
+    (?: (?:number|id))?${FOOTNOTE_MARK}?(?: (?:for|of|in|at|à|en) [a-zà-ž .,'-]{1,40}? (?:is|was|on|am|le|el)\b| \([^()\n\d]{1,20}\))?
     (?:(?:${SIGNS}|_){0,4}${FILLER}(?![a-z])){0,4}${SIGNS}{0,24}`;
 
 const UNIT = / ?(?:[%€]|(?:dollars|euros?|pounds|usd|eur|gbp|people|users|holders|members|patients)\b)/iy;

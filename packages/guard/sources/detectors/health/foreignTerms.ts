@@ -38,10 +38,16 @@ export const conditionByStem = byStem(
 const ENDS_TERM = String.raw`(?:und|oder|seit|mit|in|im|am|bei|ist|hat|et|ou|depuis|avec|en|à|qui|que|y|o|e|desde|con|hace|por|para|pero|mais|aber)\s`;
 const WORD = String.raw`(?!${ENDS_TERM})\p{L}[\p{L}\d'-]{1,40}`;
 
+/** "Help me diagnose: …", `diagnostic: string`, "Diagnose: why…". A note's label has a capital. */
+const ENGLISH_OR_CODE = /^diagnos(?:e|tic) ?:|: (?:[Tt]h(?:e|is)|[Mm]y|[Oo]ur|[Ww]h(?:y|at|en)|[Ii]t?|[Aa]n?) /;
+
 export const statedForeignTerm: Rule = {
     pattern: regex('giu')`
         (?:leide[nt]? (?:an|unter) |erkrankt an |diagn(?:ose|ostic|óstico) ?: |(?:souffre|atteinte?|diagnostic) d(?:e |u |')
         |padec(?:e|ía) (?:de )?|diagnosticad[oa] (?:con|de) )
         (?!(?:une? )?(?:manque|défaut|retard))(?:(?:einer|einem|une?|una|la) )?(${WORD}(?: ${WORD}){0,2})`,
-    read: (match) => [finding('CONDITION', tailOf(match, match[1] as string), 'Stated as a diagnosis or prescription')],
+    read(match) {
+        if (ENGLISH_OR_CODE.test(match[0])) return [];
+        return [finding('CONDITION', tailOf(match, match[1] as string), 'Stated as a diagnosis or prescription')];
+    },
 };

@@ -68,7 +68,7 @@ const CHINESE_TITLE = '先生|女士|小姐|太太|医生|醫生|大夫|老师|�
 /** A family name that starts a word, before a title or after a role: "张伟先生", "患者李明", but not "患者高血压". */
 const chinese: Rule = {
     pattern: regex('gu')`
-        ${CHINESE_SURNAME}(?:(?:(?![的和与是])${HAN}){0,2}?(?=${CHINESE_TITLE})
+        (?!余[额額])${CHINESE_SURNAME}(?:(?:(?![的和与是])${HAN}){0,2}?(?=${CHINESE_TITLE})
         |(?<=(?:患者|病人|员工|員工|客户|客戶|同事|经理|經理).)${HAN}((?![的和与是在因于已今昨于要说有男女])${HAN})?)`,
     read(match, text) {
         const { isAtStart, length } = wordAt(text, match.index);
@@ -78,13 +78,14 @@ const chinese: Rule = {
 };
 
 /** Roles take the same forms of address as names: "患者様", "看護師さん", "담당자님". */
-const ROLE = /(?:[者師員客長皆仕同模異]|担当|家族|先生|息子)$|^(?:奥|神|娘|多|一|貴|両|何|彼|営業|総務|人事|経理)$/;
+const ROLE =
+    /(?:[者師員客長皆仕同模異]|担当|家族|先生|息子)$|^(?:ユーザー?|メーカー|スタッフ|ゲスト|オーナー|パートナー|摂|華|奥|神|娘|多|一|貴|両|何|彼|営業|総務|人事|経理)$/;
 
 const honoured: Rule = {
     pattern: regex('gu')`
         (?:${JAPANESE_NAME})(?= ?(?:さん|さま|ちゃん|くん|様(?![式子々])|殿|氏(?!名)|(?:先生|[部課社係]長)(?=\p{sc=Hiragana})))
         |(?<!\p{L})\p{sc=Hangul}{3}(?= ?씨)
-        |(?<!\p{L})${KOREAN_SURNAME}\p{sc=Hangul}{2}(?<![자사들압증병암])(?= ?(?:님|환자|선생|교수|대리|[과부차팀사]장))
+        |(?<!\p{L})${KOREAN_SURNAME}\p{sc=Hangul}{2}(?<![자사들압증병암])(?= ?(?:님|환자|선생|교수|대리(?!점)|[과부차팀사]장))
         |${HAN}{2,3}(?<![位个個的们們我你他她老小名和与]|${CHINESE_SURNAME}.{0,2})(?=先生|女士|小姐)`,
     read: (match) => (ROLE.test(match[0]) ? [] : nameIn(match, 'Stands before a form of address')),
 };

@@ -36,17 +36,16 @@ const NAMED_THING = regex('i')`
     ^(?:'s?)? (?:\w+ )?(?:theorem|laws?|algorithm|transform|equations?|razor|paradox|conjecture|lemma|constant|principle
     |distribution|sequence|series|numbers|formula|triangle|chain|test|coefficient|correlation|ratio|distance|coding|cipher|chart
     |diagram|scale|score|filter|effect|equilibrium|cycle|machine|hierarchy|forces|disease|syndrome|lymphoma|palsy)\b`;
-/** These make an eponym of any name: "the Braden score", "Virchow's triad". "The Patel chart" is a patient's. */
-const ALWAYS_NAMED =
-    /^(?:'s?)? (?:theorem|law|lemma|conjecture|paradox|equation|sign|triad)\b(?! (?:firm|office|degree|school|practice|up|off|in|on|the)\b|-)/i;
-const NAMED_TOOL =
-    /^ (?:score|scale|index|ratio|algorithm|method|model|matrix|principle|doctrine|criteria|catheter|procedure|syndrome)\b/i;
+/** These make an eponym of any name. "The Patel procedure" and "Patel's score" are a patient's. */
+const ALWAYS_NAMED = /^(?:'s?)? (?:theorem|lemma|conjecture|paradox|triad)\b/i;
+/** Names that are eponyms only before one word. */
+const NAMED_TOOLS = regex('i')`
+    ^(?:(?:wells|braden|waterlow|norton|morse|bishop|gleason|framingham|centor|ranson|alvarado|rankin|altman) (?:score|scale|criteria)
+    |(?:barthel|charlson|herfindahl) index|(?:foley|hickman) (?:catheter|line)|(?:whipple|hartmann|fontan)(?:'s)? procedure
+    |(?:babinski|homans?|romberg|kernig|tinel)(?:'s?)? sign|(?:tomlin|mareva) order|calderbank offer|ponzi scheme)\b`;
 
-function isEponym(word: string, left: string, right: string): boolean {
-    if (EPONYMS.has(word) && NAMED_THING.test(right)) return true;
-    if (right.startsWith("'")) return ALWAYS_NAMED.test(right);
-    if (/\ban? $/i.test(left) && /^ (?:order|motion|hearing|offer|line|tube|drain|scheme)\b/.test(right)) return true;
-    return /\b(?:an?|the) $/i.test(left) && (ALWAYS_NAMED.test(right) || NAMED_TOOL.test(right));
+function isEponym(word: string, right: string): boolean {
+    return (EPONYMS.has(word) && NAMED_THING.test(right)) || ALWAYS_NAMED.test(right) || NAMED_TOOLS.test(word + right);
 }
 
 /** Alone at the start of a message, these ask for a revision. */
@@ -69,7 +68,7 @@ export function isNamesake(text: string, span: Span): boolean {
     const [left, right] = [before(text, span.start, 100), text.slice(span.end, span.end + 100)];
     if (LITERALS.has(found)) return true;
     if (left.trim() === '' && words.every((one) => MANNERS.has(one)) && ENDS_REQUEST.test(right)) return true;
-    if (!/\s/.test(found) && isEponym(word, left, right)) return true;
+    if (!/\s/.test(found) && isEponym(word, right)) return true;
     if (found === word && ORDINARY_NAME_WORDS.has(word)) {
         return OPENS_CLAUSE.test(left) && /^ (?:the|an?|my|your|our|their|this|it|them)\b/.test(right);
     }

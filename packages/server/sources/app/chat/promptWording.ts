@@ -9,7 +9,8 @@ export function messageOutgoing(message: Pick<OpenMessage, 'role' | 'parts' | 'f
     const attached = attachmentsOf(message).map(({ name, content }) => {
         return wording`<attachment name="${Outgoing.of(name, policy).asAttribute()}">\n${Outgoing.of(content, policy, { isSupplied: true }).asQuoted()}\n</attachment>`;
     });
-    return paragraphs([...attached, Outgoing.of(bodyOf(message), policy, { isSupplied: message.role === 'user' })]);
+    const isReply = message.role === 'assistant';
+    return paragraphs([...attached, Outgoing.of(bodyOf(message), policy, { isSupplied: !isReply, isReply })]);
 }
 
 export interface MarkedPassage {

@@ -106,3 +106,10 @@ describe("the user's own identifiers come back as they are", () => {
         expect((await user.chat(`${code}[EMAIL_1]`, { conversationId })).reply).toBe(`${code}jane@clinic.example`);
     });
 });
+
+test('a bent placeholder that stayed in a link is still restored in a later reply', async () => {
+    say('https://crm.example/PERSON_1');
+    const { conversationId } = await user.chat('Look up Jane Roe');
+    say('Hello PERSON_1');
+    expect((await user.chat('Greet her', { conversationId })).reply).toBe('Hello Jane Roe');
+});

@@ -41,15 +41,17 @@ export class Outgoing {
     static of(
         marked: MarkedText,
         policy: Policy,
-        { isSupplied = false, view = plainView(marked.text) } = {},
+        { isSupplied = false, isReply = false, view = plainView(marked.text) } = {},
     ): Outgoing {
         const values = marked.marks.filter(isMasked).flatMap(({ placeholder, start, end, type, categories }) => {
             return placeholder ? [{ placeholder, original: marked.text.slice(start, end), type, categories }] : [];
         });
         const typed = isSupplied ? view.pieces(marked).flatMap(typedAddresses) : [];
         const text = view.render(marked);
+        // A bent placeholder that a reply left unrestored is no identifier of the user's.
+        const literals = isReply ? [] : bentPlaceholders(text);
         const hidesAnything = !marked.marks.every(isRevealed);
-        return new Outgoing(text, [{ policy, values, typed, literals: bentPlaceholders(text), hidesAnything }]);
+        return new Outgoing(text, [{ policy, values, typed, literals, hidesAnything }]);
     }
 
     /** A template tag: its literal parts are ours, and nothing unscreened can be put between them. */

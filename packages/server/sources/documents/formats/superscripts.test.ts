@@ -11,6 +11,8 @@ test.each([
     ['10<sup>-<i>3</i></sup> and 2<sup>n + 1</sup>', '10^-3 and 2^(n + 1)'],
     ['Jane Roe<sup>a</sup>, 415-555-0134<sup>[2]</sup>', 'Jane Roe^a, 415-555-0134^[2]'],
     ['<sup>1</sup>415-555-0134 <sup>2 </sup>Jane Roe', '^1 415-555-0134 ^2 Jane Roe'],
+    ['M<sup>me</sup> M<sup>c</sup>Donald, passeport n<sup>o</sup> 12AB34567', 'Mme McDonald, passeport no 12AB34567'],
+    ['Le 3<sup>e</sup> de Martin<sup>o</sup>, 555-0134<sup>e</sup>', 'Le 3e de Martin^o, 555-0134^e'],
     ['Born 3<sup>rd</sup> May 1980, Acme<sup>®</sup>', 'Born 3rd May 1980, Acme®'],
 ])('%s reads as %s', async (html, text) => {
     expect(await textOf('page.html', html)).toBe(text);

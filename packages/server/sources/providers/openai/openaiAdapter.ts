@@ -23,7 +23,7 @@ function finishReason(reason: string): FinishReason {
     return reason === 'length' || reason === 'tool_calls' || reason === 'content_filter' ? reason : 'stop';
 }
 
-/** Some servers give every call the index 0, so a new id is a new call. */
+/** Some servers give every call the index 0, so a new id with a name is a new call. Others change ids in mid-call. */
 function callIndex({ toolCalls }: Reply, place: number, id: string | undefined): number {
     const index = toolCalls.findLastIndex((call) => call.place === place && (!id || !call.id || call.id === id));
     const known = toolCalls[index];
@@ -37,7 +37,7 @@ function addToolCall(reply: Reply, call: ToolCallDelta, position: number): void 
     const [id, name, json] = [call.id, call.function?.name, call.function?.arguments].map((part) => part || undefined);
     const isText = [id, name, json].every((part) => part === undefined || typeof part === 'string');
     if (!isText || !Number.isInteger(place) || place < 0 || place >= MAX_TOOL_CALLS) throw new TypeError('Not a call');
-    const index = callIndex(reply, place, id);
+    const index = callIndex(reply, place, name && id);
     if (index >= MAX_TOOL_CALLS) throw new TypeError('Too many calls');
     reply.events.push({ type: 'toolCall', index, id, name, arguments: json ?? '' });
 }

@@ -35,6 +35,10 @@ test.each(['3.5 Turbo', '-fast', 'J. Crew', '7 Up', "'t Hooft", 'C++'])('%j keep
     expect(splitTerms(term, NONE).terms).toEqual([term]);
 });
 
+test("a formula's commas separate nothing", () => {
+    expect(splitTerms('1,3,7-trimethylxanthine\nKite', NONE).terms).toEqual(['1,3,7-trimethylxanthine', 'Kite']);
+});
+
 test('the guess can be overruled', () => {
     expect(splitTerms('Acme, Inc.', NONE)).toMatchObject({ terms: ['Acme', 'Inc.'], choices: ['lines', 'commas'] });
     expect(splitTerms('Acme, Inc.', NONE, 'lines').terms).toEqual(['Acme, Inc.']);

@@ -42,7 +42,9 @@ function guessSeparator(text: string): Separator {
     const separates = (separator: Separator): boolean => {
         const { rows, hasStrayQuote } = readRows(text, separator);
         if (hasStrayQuote && !readRows(text, 'lines').hasStrayQuote) return false;
-        return rows.filter((row) => row.length > 1).length > rows.length / 2 || rows.flat().length >= 2 * rows.length;
+        // Not those between digits, as in "1,3,7-trimethylxanthine".
+        const marks = text.replace(/\d[,;](?=\d)/g, '').split(DELIMITERS[separator]).length - 1;
+        return rows.filter((row) => row.length > 1).length > rows.length / 2 || marks >= rows.length;
     };
     return (
         (['semicolons', 'commas'] as const).find((mark) => text.includes(DELIMITERS[mark]) && separates(mark)) ??

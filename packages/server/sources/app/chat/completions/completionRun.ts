@@ -84,6 +84,7 @@ export async function completionRun(
                     Outgoing.of(marked[at] as MarkedText, policy, {
                         view,
                         isSupplied: role !== undefined && role !== 'assistant',
+                        isReply: role === 'assistant',
                     }),
                 );
                 // Some servers would cut it silently.

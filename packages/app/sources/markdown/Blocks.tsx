@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Icon } from '@/components';
 import { strings } from '@/strings';
 import { fonts, typography } from '@/theme/theme';
+import { Batches } from './Batches';
 import { Code } from './Code';
 import { SEALED, STACKED } from './containment';
 import type { Block, ItemBlock } from './document';
@@ -12,11 +13,12 @@ import { Table } from './Table';
 
 /** Blocks are keyed by position, so one that grows keeps its views, and with them its scroll position. */
 export function Blocks({ blocks, isNested = false }: { blocks: Block[]; isNested?: boolean }): ReactElement {
+    const renderBlock = (block: Block, position: number): ReactElement => (
+        <Spaced key={position} block={block} gap={gapBefore(block, blocks[position - 1], isNested)} />
+    );
     return (
         <View style={styles.blocks}>
-            {blocks.map((block, position) => (
-                <Spaced key={position} block={block} gap={gapBefore(block, blocks[position - 1], isNested)} />
-            ))}
+            {isNested ? blocks.map(renderBlock) : <Batches items={blocks} renderItem={renderBlock} />}
         </View>
     );
 }

@@ -6,7 +6,7 @@ import { copyText } from '@/dialogs/copyText';
 import { strings } from '@/strings';
 import { radius, typography } from '@/theme/theme';
 import { type CodeSection, codeRuns, codeSections, type HighlightedNode } from './codeRuns';
-import { SEALED } from './containment';
+import { NOT_SKIPPING, SKIPPABLE } from './containment';
 import type { CodeBlock } from './document';
 import { Highlighter } from './highlighter';
 
@@ -16,7 +16,7 @@ export function Code({ block }: { block: CodeBlock }): ReactElement {
     latest.current = block.text;
     const copy = useCallback(() => copyText(latest.current), []);
     return (
-        <View style={styles.block}>
+        <View style={[styles.block, !block.isGrowing && styles.finished]}>
             <Bar language={block.language} onCopy={copy} />
             <View style={styles.body}>
                 <View aria-hidden testID="line-numbers">
@@ -87,12 +87,17 @@ const Section = memo(
 
 const styles = StyleSheet.create((theme) => ({
     block: { borderRadius: radius.code, overflow: 'hidden', backgroundColor: theme.colors.code },
+    finished: { _web: NOT_SKIPPING },
     bar: { flexDirection: 'row', alignItems: 'center', paddingLeft: 16, paddingRight: 2 },
     language: { ...typography.code, flex: 1, fontSize: 12, color: theme.colors.secondary },
     body: { flexDirection: 'row', gap: 12, paddingLeft: 8 },
     lines: { paddingRight: 16, paddingBottom: 14 },
-    numbers: { ...typography.code, minWidth: 24, textAlign: 'right', color: theme.colors.muted, _web: SEALED },
-    code: { ...typography.code, color: theme.colors.syntaxPlain, _web: { ...SEALED, whiteSpace: 'pre', tabSize: 4 } },
+    numbers: { ...typography.code, minWidth: 24, textAlign: 'right', color: theme.colors.muted, _web: SKIPPABLE },
+    code: {
+        ...typography.code,
+        color: theme.colors.syntaxPlain,
+        _web: { ...SKIPPABLE, whiteSpace: 'pre', tabSize: 4 },
+    },
     keyword: { color: theme.colors.syntaxKeyword },
     function: { color: theme.colors.syntaxFunction },
     string: { color: theme.colors.syntaxString },

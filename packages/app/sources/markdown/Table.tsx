@@ -3,6 +3,7 @@ import { ScrollView, Text, useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { strings } from '@/strings';
 import { fonts, radius } from '@/theme/theme';
+import { Batches } from './Batches';
 import { columnWidths } from './columnWidths';
 import { SEALED, STACKED } from './containment';
 import type { Alignment, TableBlock, TableRow } from './document';
@@ -15,15 +16,20 @@ export function Table({ block: { header, rows, alignments } }: { block: TableBlo
         <View style={styles.frame}>
             <ScrollView horizontal tabIndex={0} role="group" aria-label={strings.chat.markdown.table}>
                 <View role="table" style={styles.table(widths.reduce((sum, width) => sum + width, 0))}>
-                    {[header, ...rows].map((cells, position) => (
-                        <Row
-                            key={position}
-                            cells={cells}
-                            isHeader={position === 0}
-                            widths={widths}
-                            alignments={alignments}
-                        />
-                    ))}
+                    <Batches
+                        role="rowgroup"
+                        items={[header, ...rows]}
+                        look={widths.join()}
+                        renderItem={(cells, position) => (
+                            <Row
+                                key={position}
+                                cells={cells}
+                                isHeader={position === 0}
+                                widths={widths}
+                                alignments={alignments}
+                            />
+                        )}
+                    />
                 </View>
             </ScrollView>
         </View>
